@@ -1,0 +1,57 @@
+type SoundRule = readonly [pattern: RegExp, replacement: string];
+
+/** Roots in which an x between vowels is not the x of "lixo", with its respelling. */
+const X_READINGS: SoundRule[] = [
+  [/(?:s|n|pl|fl|v)[eé]x|f[ií]x|prolix|fl[uú]x|d[oó]x|t[oó]x|t[aá]xi|l[eé]x|[oó]xid|^box/, "ks"],
+  [/gal[aá]x|pr[aá]xis|^sax|[oó]xi$|anor[eé]x|index|paralax/, "ks"],
+  [/pr[oó]xim|m[aá]xim|trouxe|sintax/, "ss"],
+  [/^êx/, "z"],
+];
+
+/** Applied in order. Capitals stand for sounds, so that a later rule does not reread them. */
+const SOUND_RULES: SoundRule[] = [
+  [/-s/g, "ss"],
+  [/[áâà]/g, "a"],
+  [/í/g, "i"],
+  [/ú/g, "u"],
+  [/ê|é(?=[mn])/g, "e"],
+  [/ô|ó(?=[mn])/g, "o"],
+  [/([bdfglmnptz])\1/g, "$1"],
+  [/[cs]h/g, "X"],
+  [/lh/g, "L"],
+  [/nh/g, "Ñ"],
+  [/h/g, ""],
+  [/x$/, "ks"],
+  [/[sx]?c(?=[ei])|s?ç|ss/g, "S"],
+  [/x(?=[^aeiou])/g, "s"],
+  [/x/g, "X"],
+  [/(?<=[aeiouéó])s(?=[aeiouã])/g, "z"],
+  [/z$|S/g, "s"],
+  [/g(?=[ei])/g, "j"],
+  [/gu(?=[ei])/g, "g"],
+  [/qu(?=[ei])|ck|[qc]/g, "k"],
+  [/y/g, "i"],
+  [/am$/, "ão"],
+  [/ã(?=s?$)/, "aN"],
+  [/[mn](?![aeiouã])/g, "N"],
+  [/(?<=[aeioéó])u|l(?![aeiouã])/g, "W"],
+  // Diphthongs that Brazilian speech reduces: beijo rhymes with desejo, baixo with macho.
+  [/^ei(?=[Xj])/, "e"],
+  [/^ai(?=X)/, "a"],
+  // Unstressed final vowels are raised: óleo rhymes with espólio.
+  [/(?<=.)e(?=[ao]?s?$)/, "i"],
+  [/(?<=.)o(?=a?s?$)/, "u"],
+];
+
+/**
+ * Transcribes `ending`, the tail of `word` from its stressed vowel, by Brazilian sound. An open
+ * stressed vowel must arrive as é or ó.
+ */
+export function transcribeEnding(ending: string, word: string): string {
+  const xReading = X_READINGS.find(([pattern]) => pattern.test(word))?.[1] ?? "x";
+  const respelledEnding = ending.replace(/x(?=[aeiou])/, xReading).replace(/^ou/, "o");
+  return SOUND_RULES.reduce(
+    (sound, [pattern, replacement]) => sound.replace(pattern, replacement),
+    respelledEnding,
+  );
+}
