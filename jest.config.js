@@ -1,0 +1,37 @@
+const SERVER_TESTS = [
+  "<rootDir>/{server,contract,bench,scripts}/**/__tests__/**/*.test.ts",
+  "<rootDir>/dev/server/**/__tests__/**/*.test.ts",
+  "<rootDir>/test/system/**/*.test.ts",
+];
+const APP_TESTS = [
+  "<rootDir>/{components,constants,hooks,locales,services,stores,widgets}/**/__tests__/**/*.test.{ts,tsx}",
+  "<rootDir>/dev/app/**/__tests__/**/*.test.{ts,tsx}",
+  "<rootDir>/test/screens/**/*.test.tsx",
+];
+const IGNORED_MODULE_PATHS = ["<rootDir>/.cache", "<rootDir>/dist"];
+
+function createAppProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: APP_TESTS,
+    modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
+    setupFilesAfterEnv: ["<rootDir>/test/jest/app-setup.ts"],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "server",
+      testEnvironment: "node",
+      testMatch: SERVER_TESTS,
+      modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
+      // These dependencies of Fastify ship as ES modules only.
+      transformIgnorePatterns: ["/node_modules/(?!(.*/)?(cookie|content-disposition)/)"],
+    },
+    createAppProject("ios"),
+    createAppProject("android"),
+  ],
+};
