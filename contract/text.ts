@@ -1,0 +1,28 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const APOSTROPHE_VARIANTS = /[\u2018\u2019\u02bc\u00b4`]/g;
+const HYPHEN_VARIANTS = /[\u2010-\u2013]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+
+/** Returns `text` in NFC with collapsed whitespace and no invisible characters. Keeps its case. */
+export function cleanText(text: string): string {
+  return text.replace(INVISIBLE_CHARACTERS, "").normalize("NFC").replace(/\s+/g, " ").trim();
+}
+
+/** Returns `text` in the format of a word id: cleaned, with ASCII apostrophes and hyphens. */
+export function cleanLemma(text: string): string {
+  return cleanText(text).replace(APOSTROPHE_VARIANTS, "'").replace(HYPHEN_VARIANTS, "-");
+}
+
+export function removeAccents(text: string): string {
+  return text.normalize("NFD").replace(COMBINING_MARKS, "").normalize("NFC");
+}
+
+/** Returns the lowercase, accent-free form that all text comparisons use. */
+export function normalizeText(text: string): string {
+  return cleanLemma(removeAccents(text.toLowerCase()));
+}
+
+/** Returns a key that is equal for "guarda-chuva", "guarda chuva" and "guardachuva". */
+export function getSearchKey(text: string): string {
+  return normalizeText(text).replace(/[ '-]/g, "");
+}
