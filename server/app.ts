@@ -1,0 +1,93 @@
+import cors from "@fastify/cors";
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
+import type { Pool } from "pg";
+
+import { routes } from "../contract/routes";
+import { version } from "../package.json";
+import { registerAuthentication } from "./accounts/authentication";
+import type { Api, AppSettings, Clock, Mailer, ServerContext } from "./context";
+import { createDatabase } from "./database/connection";
+import { listenForNotifications } from "./database/notification-listener";
+import { ApiError } from "./http/api-error";
+import { handleError } from "./http/error-handler";
+import { createResponseCache } from "./http/response-cache";
+import { DICTIONARY_CHANNEL } from "./words/refresh-words";
+
+const MAX_BODY_BYTES = 64 * 1024;
+// A percent-encoded word id is several times longer than the id.
+const MAX_PATH_PARAMETER_LENGTH = 2000;
+const PREFLIGHT_MAX_AGE_SECONDS = 7200;
+
+export type AppOptions = {
+  pool: Pool;
+  mailer: Mailer;
+  clock: Clock;
+  settings: AppSettings;
+  logger: FastifyServerOptions["logger"];
+};
+
+async function registerApi(api: Api, context: ServerContext): Promise<void> {
+  // Any origin may call the API: it authenticates by bearer token, never by cookie.
+  await api.register(cors, {
+    methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
+    maxAge: PREFLIGHT_MAX_AGE_SECONDS,
+  });
+  await api.register(rateLimit, {
+    max: context.settings.requestsPerMinute,
+    timeWindow: "1 minute",
+    errorResponseBuilder: () => new ApiError("rate_limited"),
+  });
+  await api.register(swagger, {
+    openapi: { info: { title: "Verbete API", version } },
+    transform: jsonSchemaTransform,
+  });
+  registerAuthentication(api, context);
+
+  api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () =>
+    api.swagger(),
+  );
+  api.route({
+    ...routes.getHealth,
+    handler: async () => {
+      await context.pool.query("select 1");
+      return { status: "ok" as const };
+    },
+  });
+}
+
+/** Builds the server without listening. The caller owns `options.pool` and closes it. */
+export async function buildApp({ logger, ...options }: AppOptions): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger,
+    bodyLimit: MAX_BODY_BYTES,
+    trustProxy: options.settings.trustedProxies,
+    routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError("not_found");
+  });
+
+  const responseCache = createResponseCache();
+  const stopListening = await listenForNotifications({
+    clientConfig: options.pool.options,
+    channel: DICTIONARY_CHANNEL,
+    onNotification: responseCache.clear,
+    onConnectionChange: responseCache.setEnabled,
+  });
+  app.addHook("onClose", stopListening);
+
+  const context = { ...options, database: createDatabase(options.pool), responseCache };
+  void app.register((api: Api) => registerApi(api, context), { prefix: "/api" });
+  return app;
+}

@@ -1,0 +1,27 @@
+import { Kysely, PostgresDialect } from "kysely";
+import { Pool } from "pg";
+
+import type { CommunityTables } from "./tables/community";
+import type { DictionaryTables } from "./tables/dictionary";
+
+export type Tables = DictionaryTables & CommunityTables;
+export type Database = Kysely<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export function createPool(databaseUrl: string): Pool {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+  });
+  // An unhandled "error" event would end the process. The pool discards the broken client, and a
+  // query in progress rejects with the same error.
+  pool.on("error", () => {});
+  pool.on("connect", (client) => client.on("error", () => {}));
+  return pool;
+}
+
+export function createDatabase(pool: Pool): Database {
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
