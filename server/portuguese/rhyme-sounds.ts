@@ -1,12 +1,6 @@
-type SoundRule = readonly [pattern: RegExp, replacement: string];
+import { getXRespelling } from "./x-sounds";
 
-/** Roots in which an x between vowels is not the x of "lixo", with its respelling. */
-const X_READINGS: SoundRule[] = [
-  [/(?:s|n|pl|fl|v)[eé]x|f[ií]x|prolix|fl[uú]x|d[oó]x|t[oó]x|t[aá]xi|l[eé]x|[oó]xid|^box/, "ks"],
-  [/gal[aá]x|pr[aá]xis|^sax|[oó]xi$|anor[eé]x|index|paralax/, "ks"],
-  [/pr[oó]xim|m[aá]xim|trouxe|sintax/, "ss"],
-  [/^êx/, "z"],
-];
+type SoundRule = readonly [pattern: RegExp, replacement: string];
 
 /** Applied in order. Capitals stand for sounds, so that a later rule does not reread them. */
 const SOUND_RULES: SoundRule[] = [
@@ -48,8 +42,7 @@ const SOUND_RULES: SoundRule[] = [
  * stressed vowel must arrive as é or ó.
  */
 export function transcribeEnding(ending: string, word: string): string {
-  const xReading = X_READINGS.find(([pattern]) => pattern.test(word))?.[1] ?? "x";
-  const respelledEnding = ending.replace(/x(?=[aeiou])/, xReading).replace(/^ou/, "o");
+  const respelledEnding = ending.replace(/x(?=[aeiou])/, getXRespelling(word)).replace(/^ou/, "o");
   return SOUND_RULES.reduce(
     (sound, [pattern, replacement]) => sound.replace(pattern, replacement),
     respelledEnding,

@@ -16,7 +16,8 @@ const REGULAR_INFINITIVE = /[aeiouyãõ].*[aei]r$/;
 
 function parseVerb(lemma: string): Verb | null {
   const [, prefix = "", infinitive = "", pronoun] = VERB_LEMMA.exec(lemma.normalize("NFC")) ?? [];
-  const isInfinitive = REGULAR_INFINITIVE.test(infinitive) || findIrregularTenses(infinitive) !== null;
+  const isInfinitive =
+    REGULAR_INFINITIVE.test(infinitive) || findIrregularTenses(infinitive) !== null;
   return isInfinitive ? { prefix, infinitive, isPronominal: pronoun !== undefined } : null;
 }
 
@@ -36,12 +37,17 @@ function applyIrregularities(regularParadigm: BaseParadigm, infinitive: string):
 
 function includesForm(cell: Cell, form: VerbForm): boolean {
   return (
-    cell.includes(form) || cell.some(({ stem, ending }) => stem + ending === form.stem + form.ending)
+    cell.includes(form) ||
+    cell.some(({ stem, ending }) => stem + ending === form.stem + form.ending)
   );
 }
 
 function listInflections({ prefix, infinitive }: Verb): Inflection[] {
-  const baseParadigm = applyStemChange(buildRegularParadigm(infinitive), infinitive, ACCENT_CHANGES);
+  const baseParadigm = applyStemChange(
+    buildRegularParadigm(infinitive),
+    infinitive,
+    ACCENT_CHANGES,
+  );
   const regularParadigm = { ...deriveImperatives(baseParadigm), ...baseParadigm };
   const paradigm = applyIrregularities(baseParadigm, infinitive);
   const inflections: Inflection[] = [];

@@ -106,7 +106,7 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
   },
   {
     base: "dar",
-    prefixes: /^(?:des)?$/,
+    prefixes: /^(?:ante|des)?$/,
     tenses: {
       ...buildPerfectTenses("d", "d|ei", "d|eu"),
       present: attachEndings("d", "ou ás á amos ais ão"),
@@ -116,7 +116,7 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
   { base: "ter", prefixes: NO_PREFIX, tenses: TER },
   {
     base: "ter",
-    prefixes: /^(?:re|des|auto)?(?:a|abs|con|de|entre|man|ob|re|s?sus)$/,
+    prefixes: /^(?:re|des|auto)?(?:a|abs|con|de|entre|man|ob|re|sus)$/,
     tenses: { ...TER, present: parseCells("tenh|o t|éns t|ém t|emos t|endes t|êm") },
   },
   { base: "vir", prefixes: NO_PREFIX, tenses: VIR },
@@ -245,6 +245,7 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
       present: parseCells("stru|o stró|is/stru|is stró|i/stru|i stru|ímos stru|ís stro|em/stru|em"),
     },
   },
+  { base: "arguir", tenses: { present: attachEndings("argu", "o is i imos is em") } },
   { base: "uzir", tenses: { present: parseCells("uz|o uz|es uz| uz|imos uz|is uz|em") } },
   { base: "oer", tenses: { present: parseCells("o|o ó|is ó|i o|emos o|eis o|em") } },
 ];

@@ -74,7 +74,7 @@ const HIATUS_IR_ENDINGS: BaseParadigm = {
 const CONJUGATIONS: [infinitive: RegExp, endings: BaseParadigm][] = [
   [/ar$/, AR_ENDINGS],
   [/[ao]er$/, HIATUS_ER_ENDINGS],
-  [/(?:[ao]|[^gq]u|argu)ir$/, HIATUS_IR_ENDINGS],
+  [/(?:[ao]|[^gq]u)ir$/, HIATUS_IR_ENDINGS],
   [/ir$/, IR_ENDINGS],
 ];
 

@@ -13,10 +13,16 @@ type StemChange = {
 };
 
 const STEM_STRESSED_PERSONS: Person[] = ["1s", "2s", "3s", "3p"];
-const STRESSED: Scope = { present: STEM_STRESSED_PERSONS, presentSubjunctive: STEM_STRESSED_PERSONS };
+const STRESSED: Scope = {
+  present: STEM_STRESSED_PERSONS,
+  presentSubjunctive: STEM_STRESSED_PERSONS,
+};
 const BEFORE_A_OR_O: Scope = { present: ["1s"], presentSubjunctive: PERSONS };
 const BEFORE_E: Scope = { present: ["2s", "3s", "3p"], presentSubjunctive: [] };
-const STRESSED_AND_SUBJUNCTIVE: Scope = { present: STEM_STRESSED_PERSONS, presentSubjunctive: PERSONS };
+const STRESSED_AND_SUBJUNCTIVE: Scope = {
+  present: STEM_STRESSED_PERSONS,
+  presentSubjunctive: PERSONS,
+};
 
 const LAST_E = /e(?=[^aeio]*$)/;
 const LAST_I = /i(?=[^i]*$)/;
@@ -28,7 +34,7 @@ const STEM_END = /$/;
 export const ACCENT_CHANGES: StemChange[] = [
   {
     verbs: buildSuffixPattern(`
-      [aeo]izar [^gq]uizar oibir ruinar faiscar sanduichar
+      [aeo]izar [^gq]uizar oibir ruinar cafeinar faiscar sanduichar
       ^ruidar tuitar
     `),
     scope: STRESSED,
@@ -38,7 +44,7 @@ export const ACCENT_CHANGES: StemChange[] = [
   {
     verbs: buildSuffixPattern("saudar reunir iu[dvçmn]ar baular balaustrar ^reusar graudar peugar"),
     scope: STRESSED,
-    from: LAST_U,
+    from: /(?<=[aei])u/,
     to: ["ú"],
   },
   { verbs: /mobiliar$/, scope: STRESSED, from: /ili$/, to: ["íli", "ili"] },
@@ -81,7 +87,9 @@ export const SOUND_CHANGES: StemChange[] = [
     to: ["u"],
   },
   {
-    verbs: buildSuffixPattern("subir cudir ^(?:re)?bulir escapulir ^(?:con)?sumir cuspir entupir fugir"),
+    verbs: buildSuffixPattern(
+      "subir cudir ^(?:re)?bulir escapulir ^(?:con)?sumir cuspir entupir fugir",
+    ),
     scope: BEFORE_E,
     from: LAST_U,
     to: ["o"],

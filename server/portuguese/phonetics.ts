@@ -1,0 +1,45 @@
+import { normalizeText } from "../../contract/text";
+import { getXRespelling } from "./x-sounds";
+
+/** Applied in order. Capitals stand for sounds, so that a later rule does not reread them. */
+const SOUND_RULES: [pattern: RegExp, replacement: string][] = [
+  [/ph/g, "f"],
+  [/y/g, "i"],
+  [/w/g, "u"],
+  [/x$/, "cs"],
+  [/[cs]h/g, "X"],
+  [/([ln])h/g, "$1i"],
+  [/h/g, ""],
+  [/(?:qu?|k)(?=[ei])/g, "K"],
+  [/g(?=[ei])/g, "j"],
+  [/gu(?=[ei])/g, "g"],
+  [/[qk]/g, "c"],
+  // The text may lack its cedilla, so every c that could be ç counts as one.
+  [/c(?=[ei])|(?<=[^sx])c(?=[aou])|[xz]/g, "s"],
+  [/c/g, "K"],
+  [/am$/, "ao"],
+  [/an$/, "a"],
+  [/([lm])\1/g, "$1"],
+  [/l(?![aeiou])/g, "u"],
+  [/m(?![aeiou])/g, "n"],
+  // Without accents the stress is unknown, so e and o are raised everywhere.
+  [/e/g, "i"],
+  [/o/g, "u"],
+  [/(.)\1+/g, "$1"],
+  // Glides that speech drops or adds: caxa, rapais.
+  [/(?<=[au])i(?=X|s$)/g, ""],
+  // Epenthetic vowels: adevogado, pineu, ritimo.
+  [
+    /(?<=d)i(?=[vmjK])|(?<=b)i(?=[sjtvdm])|(?<=[pK])i(?=[nst])|(?<=[tg])i(?=[mn])|(?<=f)i(?=t)/g,
+    "",
+  ],
+];
+
+/** Returns a key that is equal for spellings that sound alike in Brazil, whatever their accents. */
+export function getPhoneticKey(text: string): string {
+  const letters = normalizeText(text).replace(/[^a-z0-9]/g, "");
+  return SOUND_RULES.reduce(
+    (key, [pattern, replacement]) => key.replace(pattern, replacement),
+    letters.replace(/x(?=[aeiou])/g, () => getXRespelling(letters)),
+  );
+}
