@@ -996,3 +996,27 @@ pente:
   part: [dente, cabo]
   associated: [cabelo, escova, espelho, desembaraçar, barbeiro, cabeleireiro, nó, topete]
   expression: [passar o pente-fino]
+rede:
+  vowel: closed
+  senses:
+    dormir:
+      class: s.f.
+      text: Pano resistente que se pendura pelas duas pontas, para a pessoa se deitar e se balançar.
+      example: Depois do almoço, ninguém me tira da rede.
+    malha:
+      class: s.f.
+      text: Trançado de fios com espaços entre eles, usado para pescar, proteger ou segurar a bola em um jogo.
+      example: Os pescadores puxaram a rede cheia de tainhas.
+      synonyms: [malha]
+    internet:
+      class: s.f.
+      text: Sistema que liga computadores e celulares para que troquem informações.
+      example: A rede caiu bem no meio da reunião.
+    conjunto:
+      class: s.f.
+      text: Conjunto de lojas, serviços ou pessoas que funcionam ligados entre si.
+      example: A lanchonete cresceu e virou uma rede com trinta lojas.
+      synonyms: [cadeia]
+  part: [punho]
+  associated: [varanda, balançar, descanso, cochilo, gancho, algodão, preguiça, pescador, tarrafa, gol, vôlei, internet, conexão]
+  expression: [rede social, rede de apoio, balançar a rede, caiu na rede é peixe]
