@@ -481,7 +481,7 @@ mosca:
       class: s.f.
       text: Ponto que marca o centro de um alvo.
       example: O último dardo foi direto na mosca.
-  family: [mosquito, mosca-morta, mata-moscas, moscar]
+  family: [mosquito, mata-moscas, moscar]
   broader: [inseto, animal]
   narrower: [varejeira, mutuca, drosófila]
   part: [asa]

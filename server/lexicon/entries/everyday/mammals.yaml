@@ -210,7 +210,7 @@ porco:
       example: O pintor fez um serviço porco na sala.
       synonyms: [malfeito, desleixado]
       antonyms: [caprichado]
-  family: [porcaria, porcalhão, emporcalhar, porco-espinho, porco-do-mato]
+  family: [porcaria, emporcalhar, porco-espinho, porco-do-mato]
   broader: [animal, mamífero]
   part: [focinho, pernil, lombo, toucinho]
   collective: [vara]
