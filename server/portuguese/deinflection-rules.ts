@@ -68,12 +68,13 @@ export const DIMINUTIVE: SuffixRules = {
 export const AUGMENTATIVE: SuffixRules = {
   exceptions: parseWordMap(`
     bocarra:boca cabecorra:cabeca canzarrao:cao casarao:casa copazio:copo corpanzil:corpo
-    dramalhao:drama fogareu:fogo grandalhao:grande homenzarrao:homem manzorra:mao narigao:nariz
-    povareu:povo rapagao:rapaz vagalhao:vaga vozeirao:voz
+    fogareu:fogo homenzarrao:homem manzorra:mao narigao:nariz povareu:povo rapagao:rapaz
+    pobretao:pobre sabichao:sabio vozeirao:voz
   `),
   suffixes: [
     [/nz(?:ao|ona)$/, ["m"]],
     [/(?<=..)z(?:ao|ona)$/, [""]],
+    [/(?<=...)alh(?:ao|ona)$/, ["o", "e", "a"]],
     [/(?<=...)(?:ao|aco)$/, ["o", "e", "a"]],
     [/(?<=...)(?:ona|aca)$/, ["a", "e"]],
     [/(?<=.[aeiou][rzl])(?:ao|ona|ac[oa])$/, [""]],
@@ -88,8 +89,8 @@ export const SUPERLATIVE: SuffixRules = {
     infidelissimo:infiel inimicissimo:inimigo integerrimo:integro liberrimo:livre macerrimo:magro
     malissimo:mau maximo:grande minimo:pequeno miserrimo:misero nigerrimo:negro nobilissimo:nobre
     otimo:bom pauperrimo:pobre personalissimo:pessoal pessimo:mau sacratissimo:sagrado
-    saluberrimo:salubre sanissimo:sao sapientissimo:sabio simplicissimo:simples
-    simplissimo:simples vanissimo:vao
+    saluberrimo:salubre sanissimo:sao sapientissimo:sabio simplicissimo:simples simplissimo:simples
+    vanissimo:vao
   `),
   suffixes: [
     [/bilissimo$/, ["vel"]],

@@ -63,7 +63,7 @@ function pluralizePair(head: string, tail: string): string[] {
 
 /** Lists the plurals of a noun or adjective, the preferred first, or [] where no rule is safe. */
 export function pluralize(lemma: string): string[] {
-  if (!COMMON_WORDS.test(lemma)) {
+  if (!COMMON_WORDS.test(lemma) || lemma.endsWith("-se")) {
     return [];
   }
   const irregularPlurals = IRREGULAR_PLURALS.get(lemma);

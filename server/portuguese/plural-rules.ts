@@ -1,15 +1,18 @@
 import { buildSuffixPattern, buildWordPattern, parseWordList, parseWordMap } from "./word-list";
 
 export const IRREGULAR_PLURALS = parseWordMap(`
-  álcool:álcoois ás:ases aval:avais,avales cais:cais cal:cales,cais cânon:cânones
-  caráter:caracteres cônsul:cônsules cós:cós,coses fel:féis,feles gel:géis,geles gol:gols
-  júnior:juniores mal:males mel:méis,meles mol:mols qualquer:quaisquer raiz:raízes
-  sênior:seniores xis:xis arco-íris:arco-íris ave-maria:ave-marias bem-te-vi:bem-te-vis
-  guarda-civil:guardas-civis guarda-florestal:guardas-florestais
-  guarda-marinha:guardas-marinhas,guardas-marinha guarda-mor:guardas-mores
-  guarda-noturno:guardas-noturnos louva-a-deus:louva-a-deus pai-nosso:pai-nossos,pais-nossos
-  pingue-pongue:pingue-pongues tique-taque:tique-taques azul-marinho:azul-marinho
-  azul-celeste:azul-celeste cor-de-rosa:cor-de-rosa
+  álcool:álcoois ás:ases aval:avais,avales cais:cais cal:cales,cais cânon:cânones caráter:caracteres
+  cônsul:cônsules cós:cós,coses fel:féis,feles gel:géis,geles gol:gols júnior:juniores mal:males
+  mel:méis,meles mol:mols qualquer:quaisquer raiz:raízes sênior:seniores xis:xis arco-íris:arco-íris
+  ave-maria:ave-marias bem-te-vi:bem-te-vis guarda-civil:guardas-civis
+  guarda-florestal:guardas-florestais guarda-marinha:guardas-marinhas,guardas-marinha
+  guarda-mor:guardas-mores guarda-noturno:guardas-noturnos louva-a-deus:louva-a-deus
+  pai-nosso:pai-nossos,pais-nossos pingue-pongue:pingue-pongues tique-taque:tique-taques
+  azul-marinho:azul-marinho azul-celeste:azul-celeste cor-de-rosa:cor-de-rosa abdômen:abdomens
+  éden:edens glúten:glutens hífen:hifens hímen:himens líquen:liquens pólen:polens sêmen:semens
+  gérmen:germens pôr:pores campus:campi corpus:corpora fax:faxes,fax rés:rés alto-mar:altos-mares
+  alto-relevo:altos-relevos ano-luz:anos-luz dia-a-dia:dia-a-dia pau-brasil:paus-brasil,paus-brasis
+  social-democrata:social-democratas joão-ninguém:joões-ninguém
 `);
 
 /** The plural endings of words in -ão that do not simply take -ões. */
@@ -19,9 +22,10 @@ export const AO_PLURAL_ENDINGS = parseWordMap(`
   catalão:ães chão:ãos charlatão:ães,ões cidadão:ãos cirurgião:ões,ães coirmão:ãos concidadão:ãos
   contramão:ãos corrimão:ãos,ões cortesão:ãos,ões cristão:ãos anticristão:ãos deão:ãos,ães,ões
   demão:ãos desvão:ãos ermitão:ões,ãos,ães escrivão:ães faisão:ões,ães grão:ãos guardião:ões,ães
-  hortelão:ãos,ões irmão:ãos loução:ãos malsão:ãos mão:ãos maçapão:ães pagão:ãos pão:ães
-  refrão:ãos,ães rufião:ões,ães sacristão:ães,ãos são:ãos sultão:ões,ãos,ães tabelião:ães
-  temporão:ãos truão:ões,ães vão:ãos verão:ões,ãos vilão:ões,ãos,ães vulcão:ões,ãos zangão:ões,ãos
+  hortelão:ãos,ões irmão:ãos loução:ãos malsão:ãos mão:ãos maçapão:ães não:ãos pagão:ãos
+  parmesão:ãos pão:ães refrão:ãos,ães rufião:ões,ães sacristão:ães,ãos são:ãos sultão:ões,ãos,ães
+  tabelião:ães temporão:ãos truão:ões,ães vão:ãos verão:ões,ãos vilão:ões,ãos,ães vulcão:ões,ãos
+  zangão:ões,ãos
 `);
 
 /** The first match wins, and a word that matches none has no known plural. */
@@ -43,7 +47,7 @@ export const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
   [/[óô]s$/, "oses"],
   [/ís$/, "íses"],
   // A final -s is invariable unless its syllable is stressed: lápis, pires, but deuses.
-  [/^[a-zç]*[iu]s$/, "$&es"],
+  [/^[a-zç]*(?:[^aeou]i|u)s$/, "$&es"],
   [/[sx]$/, "$&"],
 ];
 
@@ -56,10 +60,10 @@ export const INVARIABLE_HEADS = new Set(
   parseWordList(`
     abaixo abre além alto ante anti apanha aquém arqui arranca arranha arrasta auto bate beija bel
     bem bota busca caça cata chupa circum co come conta contra corta cobre desmancha entre espanta
-    estraga ex extra fura ganha gira grã grão guarda hiper infra inter intra lança lava leva limpa
-    macro mal marca mata mega micro mini multi não neo pan papa para pára passa pega pica pinga
-    pisa porta pós pré pró proto pseudo puxa quase quebra rapa recém saca salva semi sempre sobre
-    sota sub super supra tapa tele tira toca troca ultra vice vira
+    estraga ex extra faz fura ganha gira grã grão guarda hiper infra inter intra lança lava leva
+    limpa macro mal marca mata mega micro mini multi não neo pan papa para pára passa pega pica
+    pinga pisa porta pós pré pró proto pseudo puxa quase quebra rapa recém saca salva semi sempre
+    sobre sota sub super supra tapa tele tira toca troca ultra vice vira
   `),
 );
 
@@ -68,9 +72,9 @@ export const VARIABLE_HEADS = new Set(
   parseWordList(`
     abelha água alta ano arara baixa baixo banana batata bicho boa boia bóia cabeça cachorro caixa
     cara carne carro carta cidade cobra couve curta curto decreto dedo erva estado febre força gato
-    lobo longa livre má mãe matéria meia meio mesa mestre mico navio obra palavra pedra peixe peso
-    pombo ponto porco primeira primeiro pronto puro quarta quinta sala salário segunda segundo
-    sexta sócio tenente terça tia tio vitória
+    lobo longa livre má mãe matéria meia meio mesa mestre mico navio novo obra palavra pedra peixe
+    peso pombo ponto porco primeira primeiro pronto puro quarta quinta sala salário segunda segundo
+    secretário sexta sócio surdo tenente terça tia tio vitória
   `),
 );
 
@@ -79,5 +83,5 @@ export const NOMINAL_HEAD = buildSuffixPattern("ão [lrzmiuáéêóã]");
 
 /** Compound adjectives inflect only their last element: norte-americanos, azul-claros. */
 export const COMPOUND_ADJECTIVE = buildSuffixPattern(`
-  ense (?<!hum|urb|-)ano o-.*(?:ico|al|eiro|ês|ino) -claro -escuro
+  ense (?<!hum|urb|-)ano o-.{2,}(?:ico|ino) o-(?:brasileiro|social|cultural) -claro -escuro
 `);

@@ -45,7 +45,7 @@ export function guessVowelQuality(syllables: Syllable[], mainClass: WordClass): 
   if (!AMBIGUOUS_VOWEL.test(ending)) {
     return /^[éó](?![mn])/.test(ending) ? "open" : "closed";
   }
-  const word = joinSyllables(syllables);
+  const word = joinSyllables(syllables).replace(/^.*-/, "");
   const matchingRule = VOWEL_QUALITY_RULES.find(
     (rule) =>
       (rule.ending?.test(ending) ?? true) &&

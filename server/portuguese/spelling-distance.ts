@@ -7,8 +7,8 @@ const SIMILAR_SOUND_COST = 65;
 const NEIGHBOR_KEY_COST = 75;
 const TRANSPOSITION_COST = 60;
 
-const SAME_SOUND_PAIRS = parseWordList("sz sc sx cz cx xz gj lu mn ei ou ck cq kq iy uw vw");
-const SIMILAR_SOUND_PAIRS = parseWordList("lr lo hi bv fv td pb cg jx");
+const SAME_SOUND_PAIRS = parseWordList("sz sc sx cz cx xz gj lu lr mn ei ou ck cq kq iy uw vw");
+const SIMILAR_SOUND_PAIRS = parseWordList("lo hi bv fv td pb cg jx");
 const KEYBOARD_ROWS = ["qwertyuiop", "asdfghjkl", "zxcvbnm"];
 
 /** Characters that writers often add or omit, by context. The cheapest match applies. */

@@ -22,6 +22,7 @@ const PAROXYTONE_ENDING = /(?:[aeo]s?|[ae]m|ens)$/;
 const MORPHEME_BOUNDARIES = [
   /^.*[^gq]u(?=i(?:dade|ção|ções|dor|mento|tiv|cion|cid|dez|z[aá]))/,
   /^.*[aeo](?=iza(?:r|d[oa]|ção|mento|nte)$)/,
+  /^.*ao(?=is(?:mo|ta))/,
   /^.{3,}e(?=idade$)/,
   /^(?:pro|co)(?=ib)/,
   /^re(?=u(?:n|til|s[aoá]|rb)|i(?:nic|mag|ter|drat|nau))/,

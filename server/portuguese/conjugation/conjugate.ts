@@ -63,7 +63,7 @@ function listInflections({ prefix, infinitive }: Verb): Inflection[] {
           person: hasPersons ? (PERSONS[index] ?? null) : null,
           form: prefix + form.stem + form.ending,
           endingStart: prefix.length + form.stem.length,
-          isIrregular: key !== "infinitive" && !includesForm(regularCell, form),
+          isIrregular: mood !== "infinitive" && !includesForm(regularCell, form),
         });
       }
     }

@@ -2,6 +2,12 @@ import mapValues from "lodash/mapValues";
 
 import { buildWordPattern } from "../word-list";
 import { type Cell, type Paradigm, parseCells, prefixCells } from "./paradigm";
+import {
+  attachEndings,
+  buildFutureTenses,
+  buildPerfectTenses,
+  buildPresentTenses,
+} from "./tense-builders";
 
 type IrregularVerb = {
   base: string;
@@ -12,34 +18,6 @@ type IrregularVerb = {
 };
 
 const NO_PREFIX = /^$/;
-
-function attachEndings(stem: string, endings: string): Cell[] {
-  return prefixCells(stem, parseCells(endings));
-}
-
-function buildPresentTenses(indicative: string, subjunctiveStem: string): Partial<Paradigm> {
-  return {
-    present: parseCells(indicative),
-    presentSubjunctive: attachEndings(subjunctiveStem, "a as a amos ais am"),
-  };
-}
-
-/** The four tenses that share a strong preterite stem: tivemos, tivera, tivesse, tiver. */
-function buildPerfectTenses(stem: string, first: string, third: string): Partial<Paradigm> {
-  return {
-    preterite: parseCells(`${first} ${stem}|este ${third} ${stem}|emos ${stem}|estes ${stem}|eram`),
-    pluperfect: attachEndings(stem, "era eras era éramos éreis eram"),
-    imperfectSubjunctive: attachEndings(stem, "esse esses esse éssemos ésseis essem"),
-    futureSubjunctive: attachEndings(stem, "er eres er ermos erdes erem"),
-  };
-}
-
-function buildFutureTenses(stem: string): Partial<Paradigm> {
-  return {
-    future: attachEndings(stem, "rei rás rá remos reis rão"),
-    conditional: attachEndings(stem, "ria rias ria ríamos ríeis riam"),
-  };
-}
 
 const SER_AND_IR_PERFECT: Partial<Paradigm> = {
   preterite: parseCells("fu|i fo|ste fo|i fo|mos fo|stes fo|ram"),
@@ -136,8 +114,8 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
   {
     base: "por",
     prefixes: buildWordPattern(`
-      (?:des)?a ante .*com contra circum (?:re)?de .*dis entre .*ex .*im inter justa o pos pre
-      .*pro re sobre sob soto sub (?:pres)?su super trans tras tres
+      (?:des)?a ante .*com contra circum (?:re)?de .*dis entre .*ex .*im inter justa o pos pre .*pro
+      re sobre sob soto sub (?:pres)?su super trans tras tres
     `),
     tenses: POR,
   },
@@ -245,7 +223,13 @@ const IRREGULAR_VERBS: IrregularVerb[] = [
       present: parseCells("stru|o stró|is/stru|is stró|i/stru|i stru|ímos stru|ís stro|em/stru|em"),
     },
   },
-  { base: "arguir", tenses: { present: attachEndings("argu", "o is i imos is em") } },
+  {
+    base: "arguir",
+    tenses: {
+      present: attachEndings("argu", "o is i imos ís em"),
+      preterite: attachEndings("argu", "í iste iu imos istes iram"),
+    },
+  },
   { base: "uzir", tenses: { present: parseCells("uz|o uz|es uz| uz|imos uz|is uz|em") } },
   { base: "oer", tenses: { present: parseCells("o|o ó|is ó|i o|emos o|eis o|em") } },
 ];

@@ -34,8 +34,7 @@ const STEM_END = /$/;
 export const ACCENT_CHANGES: StemChange[] = [
   {
     verbs: buildSuffixPattern(`
-      [aeo]izar [^gq]uizar oibir ruinar cafeinar faiscar sanduichar
-      ^ruidar tuitar
+      [aeo]izar [^gq]uizar oibir ruinar cafeinar faiscar sanduichar ^ruidar tuitar
     `),
     scope: STRESSED,
     from: LAST_I,
