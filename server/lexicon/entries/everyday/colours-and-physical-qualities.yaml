@@ -729,7 +729,7 @@ leve:
       text: Diz-se da comida fácil de digerir.
       example: À noite prefiro uma sopa leve.
       antonyms: [pesado, indigesto]
-  family: [leveza, levemente, leviano]
+  family: [leveza, levemente]
   associated: [pena, pluma, algodão, ar, brisa, balão, flutuar, peso]
   expression: [pegar leve, de leve, sono leve]
 profundo:
@@ -827,7 +827,7 @@ vazio:
       text: Sensação de que falta algo ou alguém importante.
       example: Quando os filhos saíram de casa, ficou um vazio enorme.
       synonyms: [vácuo, lacuna, buraco]
-  family: [esvaziar, esvaziamento, vazar]
+  family: [esvaziar, esvaziamento]
   associated: [nada, ausência, espaço, eco, silêncio, solidão, zero]
   expression: [de mãos vazias, ninho vazio, de barriga vazia]
 quente:
