@@ -187,7 +187,7 @@ tóxico:
       synonyms: [abusivo]
       antonyms: [saudável]
   family: [toxina, intoxicar, toxicidade]
-  associated: [veneno, antídoto, red flag, boy lixo]
+  associated: [veneno, antídoto, red flag]
 vibe:
   syllables: none
   senses:
@@ -221,6 +221,7 @@ mood:
       synonyms: [humor, ânimo, astral]
   associated: [vibe, bad, meme, é sobre isso]
 delulu:
+  syllables: de.LU.lu
   senses:
     iludido:
       class: adj.

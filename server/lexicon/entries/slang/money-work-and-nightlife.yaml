@@ -6,7 +6,7 @@ grana:
       text: Dinheiro, em qualquer quantia.
       example: Estou juntando uma grana para trocar de moto.
       synonyms: [dinheiro, bufunfa, dindim, tutu, guito, kumbu]
-  associated: [salário, trampo, merreca, liso, pila]
+  associated: [salário, trampo, merreca, liso]
   expression: [grana preta, grana curta]
 bufunfa:
   senses:
@@ -293,6 +293,7 @@ larica:
       synonyms: [fome, apetite]
   associated: [rango, geladeira, lanche, brocado, gula]
 breja:
+  vowel: closed
   senses:
     cerveja:
       class: s.f.

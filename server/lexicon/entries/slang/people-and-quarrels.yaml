@@ -46,7 +46,7 @@ pirralho:
       example: Perdi no xadrez para um pirralho de oito anos.
       synonyms: [fedelho]
   family: [pirralhada]
-  associated: [moleque, birra, travessura, pentelho]
+  associated: [moleque, birra, travessura]
 pentelho:
   vowel: closed
   senses:
