@@ -1,0 +1,37 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type Role,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
+
+import { MIN_TOUCH_SIZE } from "../../constants/layout";
+
+export type TouchableProps = Omit<PressableProps, "style" | "role"> & {
+  role: Role;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** The base of every control: a 44-point target that dims when pressed or disabled. */
+export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
+  return (
+    <Pressable
+      {...pressableProps}
+      disabled={disabled}
+      style={({ pressed }) => [
+        styles.target,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: "center" },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.45 },
+});

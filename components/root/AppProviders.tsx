@@ -1,0 +1,27 @@
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useState, type ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+
+import { useAppReady } from "../../hooks/useAppReady";
+import { useLanguageSync } from "../../hooks/useLanguageSync";
+import { ServicesContext } from "../../hooks/useServices";
+import { createQueryClient } from "../../services/query-client";
+import type { Services } from "../../services/services";
+import { createRequestApi } from "../../stores/request-api";
+
+export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
+  const [queryClient] = useState(createQueryClient);
+  const [boundServices] = useState(() => ({
+    ...services,
+    requestApi: createRequestApi(services.apiClient),
+  }));
+  const isReady = useAppReady();
+  useLanguageSync();
+  return (
+    <ServicesContext value={boundServices}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>{isReady && children}</GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

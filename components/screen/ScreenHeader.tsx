@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
+import { goBack } from "../../services/navigation";
+import { IconButton } from "../button/IconButton";
+import { AppText } from "../text/AppText";
+
+type ScreenHeaderProps = { title?: string; hasBackButton?: boolean; children?: ReactNode };
+
+/** `children` are the trailing controls. */
+export function ScreenHeader({ title, hasBackButton = false, children }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      {hasBackButton && (
+        <IconButton icon="back" label={t("back")} onPress={goBack} style={styles.backButton} />
+      )}
+      <View style={styles.title}>
+        {title !== undefined && (
+          <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+            {title}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    minHeight: 60,
+    paddingHorizontal: SPACING.margin,
+    paddingTop: SPACING.medium,
+    paddingBottom: SPACING.tiny,
+  },
+  backButton: { marginLeft: -SPACING.medium },
+  title: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import clamp from "lodash/clamp";
+import { useWindowDimensions } from "react-native";
+
+import { TYPOGRAPHY } from "../../constants/typography";
+import { AppText, type AppTextProps } from "./AppText";
+
+// Mean advance of a semibold Source Serif letter as a fraction of the font size, rounded up.
+const LETTER_WIDTH_RATIO = 0.56;
+const MIN_FONT_SIZE = 15;
+
+type HeadwordProps = Omit<AppTextProps, "children"> & { lemma: string; availableWidth: number };
+
+/** Shrinks `lemma` until its longest word fits one line and all of it fits about two. */
+export function Headword({
+  lemma,
+  availableWidth,
+  variant = "headword",
+  style,
+  ...textProps
+}: HeadwordProps) {
+  const { fontScale } = useWindowDimensions();
+  const wordLengths = lemma.split(/[ -]/).map((word) => word.length);
+  const lettersPerLine = Math.max(...wordLengths, lemma.length / 2);
+  const fittingSize = availableWidth / (lettersPerLine * LETTER_WIDTH_RATIO);
+  const fontSize = clamp(fittingSize, MIN_FONT_SIZE, TYPOGRAPHY[variant].fontSize * fontScale);
+  return (
+    <AppText
+      {...textProps}
+      isPortuguese
+      variant={variant}
+      allowFontScaling={false}
+      style={[{ fontSize, lineHeight: Math.round(fontSize * 1.28) }, style]}
+    >
+      {lemma}
+    </AppText>
+  );
+}
