@@ -817,7 +817,7 @@ barato:
       class: s.m.
       labels: [slang, brazil]
       text: Pessoa ou coisa muito divertida.
-      example: Sua avó é um barato, ri a tarde toda com ela.
+      example: Sua avó é um barato, eu ri a tarde toda com ela.
   family: [baratear, barateiro, barateamento]
   associated: [preço, desconto, promoção, pechincha, liquidação, economizar, a preço de banana]
   expression: [o barato sai caro, cortar o barato, não deixar barato]

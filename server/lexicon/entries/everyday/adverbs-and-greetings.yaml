@@ -65,7 +65,6 @@ pouco:
       class: pron.
       text: Indica quantidade ou número pequeno.
       example: Restam poucas vagas para o curso.
-      synonyms: [escasso, raro]
       antonyms: [muito, bastante]
     porcao:
       class: s.m.
@@ -116,6 +115,11 @@ menos:
       example: A padaria abre todos os dias, menos segunda.
       synonyms: [exceto, salvo, fora, tirando]
       antonyms: [inclusive]
+    subtracao:
+      class: conj.
+      text: Liga os números de uma subtração.
+      example: Dez menos quatro são seis.
+      antonyms: [mais]
   associated: [pouco, menor, subtração, diminuir]
   expression: [pelo menos, a menos que, mais ou menos, menos mal]
 bem:
@@ -134,7 +138,7 @@ bem:
       antonyms: [pouco]
     virtude:
       class: s.m.
-      text: Aquilo que é certo e ajuda as pessoas.
+      text: Aquilo que é certo, ou que ajuda e favorece alguém.
       example: Estou falando isso para o seu bem.
       synonyms: [benefício, proveito]
       antonyms: [mal]
@@ -588,7 +592,7 @@ obrigado:
     forcado:
       class: adj.
       text: Que tem de fazer algo, mesmo sem querer.
-      example: Com a neblina, o piloto foi obrigado a voltar.
+      example: Com a neblina, o piloto se viu obrigado a voltar.
       synonyms: [forçado, compelido, coagido]
       antonyms: [desobrigado, dispensado]
   family: [obrigar, obrigação]

@@ -68,7 +68,7 @@ pato:
       example: As crianças foram ver os patos no lago.
     ingenuo:
       class: s.m.
-      labels: [informal]
+      labels: [informal, pejorative]
       text: Pessoa fácil de enganar ou de vencer no jogo.
       example: Só me chamam para o truco porque sou o pato da turma.
       synonyms: [trouxa, otário, bobo]
@@ -365,14 +365,13 @@ tartaruga:
       class: s.f.
       text: Réptil de vida longa, com o corpo protegido por um casco duro, que anda muito devagar em terra.
       example: As tartarugas voltam à praia onde nasceram para pôr ovos.
-      synonyms: [quelônio]
     lento:
       class: s.f.
       labels: [informal, figurative]
       text: Pessoa ou coisa muito lenta.
       example: A internet hoje está uma tartaruga.
       synonyms: [lesma]
-  broader: [réptil, animal]
+  broader: [réptil, animal, quelônio]
   narrower: [tartaruga-marinha, tartaruga-verde, tartaruga-de-couro, tartaruga-de-pente]
   part: [casco, carapaça, nadadeira]
   associated: [jabuti, cágado, lento, desova, ovo, mar, lebre, longevidade]
@@ -510,7 +509,7 @@ barata:
   family: [barata-d'água]
   broader: [inseto, animal, praga]
   part: [antena, asa]
-  associated: [esgoto, ralo, nojo, chinelo, inseticida, dedetização, lixo, cascudo]
+  associated: [esgoto, ralo, nojo, chinelo, inseticida, dedetização, lixo]
   expression: [barata tonta, sangue de barata, entregue às baratas]
 aranha:
   senses:

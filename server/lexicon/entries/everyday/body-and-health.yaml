@@ -107,7 +107,7 @@ nariz:
       class: s.m.
       text: Parte saliente no meio do rosto, por onde respiramos e sentimos os cheiros.
       example: Estou com o nariz entupido desde ontem.
-      synonyms: [napa, venta]
+      synonyms: [napa]
     aviao:
       class: s.m.
       text: Ponta da frente de um avião ou de um foguete.
@@ -359,7 +359,7 @@ dedo:
     medida:
       class: s.m.
       labels: [informal]
-      text: Pequena quantidade, de mais ou menos dois centímetros.
+      text: Pequena medida, de mais ou menos dois centímetros.
       example: Corte só dois dedos do cabelo.
   family: [dedal, dedilhar, dedada, dedo-duro, digital]
   narrower: [polegar, indicador, anular, mindinho, dedão]
@@ -452,7 +452,7 @@ umbigo:
   broader: [cicatriz]
   whole: [barriga, abdômen]
   associated: [cordão umbilical, bebê, nascimento, parto, placenta, cintura, centro, egoísmo]
-  expression: [olhar para o próprio umbigo, umbigo do mundo, laranja de umbigo]
+  expression: [olhar para o próprio umbigo, umbigo do mundo, laranja-de-umbigo]
 perna:
   vowel: open
   senses:
@@ -675,7 +675,7 @@ fígado:
       example: Beber demais faz mal ao fígado.
     comida:
       class: s.m.
-      text: Esse órgão do boi ou da galinha, servido como comida.
+      text: Víscera escura do boi ou da galinha, de sabor forte, servida como comida.
       example: Fígado acebolado, ou a gente ama ou detesta.
   family: [figadal, hepático]
   broader: [órgão, glândula, víscera]

@@ -269,7 +269,7 @@ luva:
     bonus:
       class: s.f.pl.
       text: Dinheiro extra pago na assinatura de um contrato.
-      example: O atacante recebeu um milhão de luvas para trocar de clube.
+      example: O atacante recebeu um milhão de reais em luvas para trocar de clube.
   family: [porta-luvas, enluvado]
   broader: [acessório]
   part: [dedo, punho]

@@ -27,6 +27,10 @@ vermelho:
       text: Que tem a cor do sangue ou do morango maduro.
       example: Escolha os tomates mais vermelhos para o molho.
       synonyms: [rubro, encarnado, escarlate]
+    nome-cor:
+      class: s.m.
+      text: A cor do sangue e do tomate maduro.
+      example: O vermelho do batom combinava com o vestido.
     corado:
       class: adj.
       text: Com o rosto corado de vergonha, de raiva ou de calor.
@@ -51,6 +55,10 @@ verde:
       class: adj.
       text: Que tem a cor da grama e da maioria das folhas.
       example: Bastou chover para o pasto ficar verde de novo.
+    nome-cor:
+      class: s.m.
+      text: A cor da grama, que se obtém misturando azul com amarelo.
+      example: Da janela só se via o verde da mata.
     imaturo:
       class: adj.
       text: Diz-se da fruta que ainda não amadureceu.
@@ -81,6 +89,10 @@ amarelo:
       class: adj.
       text: Que tem a cor da gema do ovo ou da casca da banana madura.
       example: A calçada amanheceu coberta de flores amarelas.
+    nome-cor:
+      class: s.m.
+      text: A cor da gema do ovo e das pétalas do girassol.
+      example: O amarelo dos ipês alegra a avenida.
     palido:
       class: adj.
       text: Sem cor no rosto, por doença ou por susto.
@@ -105,6 +117,10 @@ branco:
       example: Derrubei café justo na camisa branca.
       synonyms: [alvo, cândido, níveo]
       antonyms: [preto, negro]
+    nome-cor:
+      class: s.m.
+      text: A cor do leite e da neve, a mais clara de todas.
+      example: O branco das paredes faz a sala parecer maior.
     pessoa:
       class: adj.
       text: Diz-se da pessoa de pele clara, em geral de ascendência europeia.
@@ -128,6 +144,10 @@ preto:
       example: Adotamos uma gata preta de olhos verdes.
       synonyms: [negro]
       antonyms: [branco, alvo]
+    nome-cor:
+      class: s.m.
+      text: A cor do carvão e do céu numa noite sem lua.
+      example: O preto combina com quase tudo.
     pessoa:
       class: adj.
       text: Diz-se da pessoa de pele escura e ascendência africana.
@@ -145,6 +165,10 @@ roxo:
       text: Que tem a cor da berinjela, mistura de azul com vermelho.
       example: O açaí deixou minha língua roxa.
       synonyms: [violeta, violáceo]
+    nome-cor:
+      class: s.m.
+      text: A cor da berinjela e do açaí.
+      example: O roxo é a cor preferida da minha filha.
     hematoma:
       class: s.m.
       labels: [informal]
@@ -187,7 +211,7 @@ cinza:
       class: s.f.
       text: Pó que sobra de algo que queimou até o fim.
       example: De manhã só restavam as cinzas da fogueira.
-  family: [cinzento, acinzentado, cinzeiro]
+  family: [acinzentado, cinzeiro]
   broader: [cor]
   associated: [chumbo, grafite, cimento, fumaça, nublado, grisalho, brasa, fogueira]
   expression: [renascer das cinzas, quarta-feira de cinzas]

@@ -209,7 +209,7 @@ tio:
   senses:
     parente:
       class: s.m.
-      text: Irmão do pai ou da mãe de alguém, ou homem casado com um dos irmãos deles.
+      text: Irmão do pai ou da mãe de alguém, ou marido de uma irmã ou de um irmão deles.
       example: Meu tio conta a mesma piada em todo Natal.
       synonyms: [titio]
     adulto:
@@ -227,7 +227,7 @@ tia:
   senses:
     parente:
       class: s.f.
-      text: Irmã do pai ou da mãe de alguém, ou mulher casada com um dos irmãos deles.
+      text: Irmã do pai ou da mãe de alguém, ou esposa de um irmão ou de uma irmã deles.
       example: Fui morar com uma tia na capital para estudar.
       synonyms: [titia]
     professora:

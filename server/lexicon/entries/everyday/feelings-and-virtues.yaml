@@ -402,7 +402,7 @@ desejo:
     vontade:
       class: s.m.
       text: Vontade forte de ter, de fazer ou de ver acontecer alguma coisa.
-      example: Apague as velas e faça um desejo.
+      example: O maior desejo dela é conhecer o mar.
       synonyms: [vontade, anseio, aspiração, sonho, querer]
       antonyms: [aversão, desinteresse]
     atracao:
@@ -719,7 +719,7 @@ generosidade:
       class: s.f.
       labels: [figurative]
       text: Fartura com que algo é dado ou servido.
-      example: Regue a salada com azeite, com generosidade.
+      example: O restaurante é famoso pela generosidade das porções.
       synonyms: [fartura, abundância, largueza]
       antonyms: [parcimônia]
   family: [generoso, generosamente]

@@ -82,7 +82,7 @@ carne:
     alimento:
       class: s.f.
       text: Parte macia do corpo dos animais, em especial do boi, usada como alimento.
-      example: Você prefere a carne ao ponto ou bem passada?
+      example: Você prefere a carne ao ponto ou bem-passada?
     tecido:
       class: s.f.
       text: Parte mole do corpo que fica entre a pele e os ossos.
@@ -650,7 +650,7 @@ brigadeiro:
     doce:
       class: s.m.
       text: Docinho de leite condensado com chocolate, enrolado em bolinhas e coberto de granulado.
-      example: Ninguém mexe nos brigadeiros antes do parabéns!
+      example: Ninguém mexe nos brigadeiros antes dos parabéns!
     oficial:
       class: s.m.
       labels: [military]
@@ -786,7 +786,7 @@ café:
       example: Senta aí, que eu vou passar um café.
     grao:
       class: s.m.
-      text: Grão de um arbusto tropical que, torrado e moído, dá essa bebida.
+      text: Grão de um arbusto tropical, que se torra e se mói para fazer uma bebida escura e estimulante.
       example: A família planta café no sul de Minas.
     refeicao:
       class: s.m.

@@ -239,7 +239,7 @@ açaí:
       example: Os barcos chegam de madrugada carregados de açaí.
     creme:
       class: s.m.
-      text: Creme roxo feito com a polpa desse fruto, tomado gelado e doce ou, no Norte, com farinha e peixe.
+      text: Creme roxo feito com a polpa do fruto de uma palmeira da Amazônia, tomado gelado e doce ou, no Norte, com farinha e peixe.
       example: Depois do treino, tomei um açaí com granola.
   family: [açaizeiro, açaizal]
   broader: [fruta, fruto]

@@ -275,7 +275,7 @@ carioca:
   family: [carioquice]
   broader: [fluminense, brasileiro]
   associated: [samba, bossa nova, carnaval, choro, praia, calçadão, bondinho, sotaque, paulistano, sudeste]
-  expression: [carioca da gema, funk carioca, feijão carioca]
+  expression: [carioca da gema, funk carioca, feijão-carioca]
 homossexual:
   senses:
     orientacao:

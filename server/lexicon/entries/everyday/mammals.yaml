@@ -180,7 +180,7 @@ touro:
       synonyms: [fortão]
     signo:
       class: s.m.
-      text: Segundo signo do zodíaco, de quem nasce por volta de 21 de abril a 20 de maio.
+      text: Segundo signo do zodíaco, de quem nasce mais ou menos entre 21 de abril e 20 de maio.
       example: Sou de Touro, faço aniversário no começo de maio.
   family: [tourada, toureiro, tourear, taurino]
   broader: [animal, mamífero, bovino]
@@ -347,7 +347,7 @@ leão:
       synonyms: [fisco]
     signo:
       class: s.m.
-      text: Quinto signo do zodíaco, de quem nasce por volta de 23 de julho a 22 de agosto.
+      text: Quinto signo do zodíaco, de quem nasce mais ou menos entre 23 de julho e 22 de agosto.
       example: Vaidoso desse jeito, só podia ser de Leão.
   family: [leoa, leonino, leão-marinho, mico-leão]
   broader: [felino, animal, mamífero, fera]

@@ -141,7 +141,7 @@ tronco:
     arvore:
       class: s.m.
       text: Parte grossa e dura da árvore, que vai do chão até os galhos.
-      example: Foram precisas quatro pessoas para abraçar o tronco.
+      example: Foram necessárias quatro pessoas para abraçar o tronco.
     corpo:
       class: s.m.
       text: O corpo humano sem contar a cabeça, o pescoço, os braços e as pernas.
@@ -509,7 +509,7 @@ prata:
       example: Por um centésimo, o nadador ficou com a prata.
     cor:
       class: adj.
-      text: De cor cinza-clara e brilhante.
+      text: De um tom cinza-claro e brilhante.
       example: O motorista vem num carro prata.
       synonyms: [prateado]
   family: [prataria, pratear, argênteo]
@@ -524,7 +524,7 @@ vidro:
       example: Não ande descalço, que tem caco de vidro no chão.
     frasco:
       class: s.m.
-      text: Pote ou frasco feito desse material.
+      text: Pote ou frasco transparente, para conservas, perfumes ou remédios.
       example: Você consegue abrir este vidro de azeitonas?
       synonyms: [frasco, pote]
     janela:
@@ -551,7 +551,7 @@ plástico:
   broader: [material, polímero]
   narrower: [acrílico, isopor, polietileno, vinil]
   associated: [sacola, embalagem, garrafa, reciclagem, descartável, petróleo, poluição]
-  expression: [plástico bolha, artes plásticas, cirurgia plástica]
+  expression: [plástico-bolha, artes plásticas, cirurgia plástica]
 couro:
   senses:
     material:
@@ -577,7 +577,7 @@ algodão:
       example: Limpe o machucado com um pedaço de algodão.
     tecido:
       class: s.m.
-      text: Tecido fresco e macio feito com essa fibra.
+      text: Tecido fresco e macio, de fibra vegetal, comum em camisetas e lençóis.
       example: No calor, só uso camiseta de algodão.
   family: [algodoeiro, algodoal, algodão-doce]
   broader: [fibra, matéria-prima]

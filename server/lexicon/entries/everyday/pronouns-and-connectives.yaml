@@ -237,7 +237,7 @@ que:
       synonyms: [o qual]
     integrante:
       class: conj.
-      text: Liga verbos como dizer, achar e querer àquilo dito, achado ou desejado.
+      text: Liga verbos como dizer, achar e querer à ideia dita, pensada ou desejada.
       example: Acho que vai chover.
     pergunta:
       class: pron.

@@ -24,7 +24,7 @@ sol:
       synonyms: [astro-rei]
     luz:
       class: s.m.
-      text: A luz e o calor que chegam dessa estrela.
+      text: A luz e o calor que vêm do céu nos dias sem nuvens.
       example: Estenda a toalha no sol para secar.
       antonyms: [sombra]
     nota:

@@ -124,7 +124,7 @@ hora:
       text: Momento em que algo acontece ou deve acontecer.
       example: Chegou a hora de contar a verdade.
       synonyms: [momento, ocasião, instante]
-  family: [horário, horista]
+  family: [horista]
   part: [minuto, segundo]
   whole: [dia]
   associated: [relógio, tempo, ponteiro, atraso, pontual, agenda, despertador]

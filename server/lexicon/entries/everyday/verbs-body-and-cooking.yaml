@@ -7,7 +7,7 @@ viver:
       synonyms: [existir, durar]
       antonyms: [morrer]
     morar:
-      class: v.t.
+      class: v.t./i.
       text: Ter casa em certo lugar ou na companhia de alguém.
       example: Ela vive em Belém com os dois filhos.
       synonyms: [morar, residir, habitar]
@@ -682,7 +682,7 @@ servir:
       example: Meu avô serviu na Marinha.
   family: [serviço, servidor, servente, serventia, servo]
   associated: [utilidade, função, garçom, bandeja, porção]
-  expression: [servir de exemplo, servir de lição, servir como uma luva, servir a carapuça]
+  expression: [servir de exemplo, servir de lição, servir como uma luva]
 engolir:
   senses:
     deglutir:

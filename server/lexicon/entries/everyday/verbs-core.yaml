@@ -5,12 +5,12 @@ ser:
       text: Ter certa identidade, qualidade ou função, em geral de modo duradouro.
       example: Minha mãe é enfermeira e sempre foi muito calma.
     origem:
-      class: v.t.
+      class: v.lig.
       text: Ter origem em certo lugar.
       example: Pelo sotaque, você é de Recife.
       synonyms: [provir, vir, proceder]
     pertencer:
-      class: v.t.
+      class: v.lig.
       text: Ter alguém como dono ou autor.
       example: De quem é este casaco?
       synonyms: [pertencer]
@@ -45,18 +45,17 @@ estar:
       class: v.i.
       text: Encontrar-se num lugar em certo momento.
       example: As chaves estavam no bolso da mochila.
-      antonyms: [faltar]
     andamento:
       class: v.aux.
       text: Junto de outro verbo, indica que a ação já começou e ainda não acabou.
       example: Fala baixo, que o bebê está dormindo.
     sentir:
-      class: v.t.
+      class: v.lig.
       text: Sentir ou ter algo naquele momento.
       example: Estou com fome desde as dez da manhã.
       synonyms: [ter, sentir]
     preco:
-      class: v.t.
+      class: v.lig.
       labels: [informal]
       text: Ter certo preço no momento.
       example: Quanto está o quilo do tomate?
@@ -189,7 +188,7 @@ vir:
       example: Esse cheiro bom vem da padaria.
       synonyms: [provir, proceder, derivar, resultar]
     surgir:
-      class: v.i.
+      class: v.t./i.
       text: Aparecer ou acontecer em certo momento.
       example: A ideia me veio no meio do banho.
       synonyms: [surgir, ocorrer, aparecer]

@@ -42,7 +42,7 @@ odiar:
     desagrado:
       class: v.t.
       text: Achar algo muito desagradável.
-      example: Odeio pisar no molhado de meia.
+      example: Odeio pisar de meia no chão molhado.
       synonyms: [detestar, abominar]
       antonyms: [adorar, gostar, curtir]
   family: [ódio, odioso, odiado, odiento]

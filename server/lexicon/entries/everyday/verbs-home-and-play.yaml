@@ -135,7 +135,7 @@ puxar:
     iniciar:
       class: v.t.
       text: Começar uma conversa, um canto ou um gesto que outros acompanham.
-      example: Foi o meu tio que puxou o parabéns.
+      example: Foi o meu tio que puxou a salva de palmas.
       synonyms: [iniciar, começar]
     consumir:
       class: v.t.
@@ -592,7 +592,7 @@ soltar:
   family: [solto, soltura]
   narrower: [desamarrar, desatar, desacorrentar]
   associated: [liberdade, livre, gaiola]
-  expression: [soltar pipa, soltar a voz, soltar o verbo, soltar os cachorros, soltar a franga, soltar fogos]
+  expression: [soltar pipa, soltar a voz, soltar o verbo, soltar os cachorros, soltar fogos]
 matar:
   senses:
     vida:
@@ -627,7 +627,7 @@ matar:
       class: v.t.
       labels: [football]
       text: Amortecer a bola com o corpo para dominá-la.
-      example: Ele matou no peito e chutou no ângulo.
+      example: Ele matou a bola no peito e chutou no ângulo.
       synonyms: [dominar, amortecer]
   family: [matança, matador, matadouro, mata-mata]
   narrower: [assassinar, abater, exterminar]

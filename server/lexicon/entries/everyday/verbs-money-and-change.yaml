@@ -450,7 +450,7 @@ acabar:
     esgotar:
       class: v.i.
       text: Ser usado até não sobrar nada.
-      example: O gás acabou com o bolo no forno.
+      example: O gás acabou bem na hora do almoço.
       antonyms: [sobrar]
     recente:
       class: v.aux.

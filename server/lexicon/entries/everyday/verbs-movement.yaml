@@ -7,7 +7,7 @@ andar:
       synonyms: [caminhar]
       antonyms: [parar]
     transporte:
-      class: v.t.
+      class: v.i.
       text: Deslocar-se usando um veículo ou montado num animal.
       example: Nunca andei de avião.
       synonyms: [viajar, circular]
@@ -285,7 +285,7 @@ chegar:
     destino:
       class: v.t./i.
       text: Alcançar o lugar para onde se estava indo.
-      example: Chegamos à praia antes do sol nascer.
+      example: Chegamos à praia antes de o sol nascer.
       antonyms: [partir, sair]
     momento:
       class: v.i.
@@ -425,7 +425,7 @@ fugir:
     evitar:
       class: v.t.
       text: Fazer de tudo para não lidar com algo ou com alguém.
-      example: Ele sempre foge na hora de lavar a louça.
+      example: Ele vive fugindo das responsabilidades.
       synonyms: [evitar, escapar]
       antonyms: [enfrentar, encarar]
     esquecer:
