@@ -12,12 +12,15 @@ import type { Pool } from "pg";
 import { routes } from "../contract/routes";
 import { version } from "../package.json";
 import { registerAuthentication } from "./accounts/authentication";
+import { registerAccountRoutes } from "./accounts/routes";
 import type { Api, AppSettings, Clock, Mailer, ServerContext } from "./context";
 import { createDatabase } from "./database/connection";
 import { listenForNotifications } from "./database/notification-listener";
+import { registerDefinitionRoutes } from "./definitions/routes";
 import { ApiError } from "./http/api-error";
 import { handleError } from "./http/error-handler";
 import { createResponseCache } from "./http/response-cache";
+import { registerModerationRoutes } from "./moderation/routes";
 import { DICTIONARY_CHANNEL } from "./words/refresh-words";
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -49,6 +52,9 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
     transform: jsonSchemaTransform,
   });
   registerAuthentication(api, context);
+  registerAccountRoutes(api, context);
+  registerDefinitionRoutes(api, context);
+  registerModerationRoutes(api, context);
 
   api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () =>
     api.swagger(),

@@ -14,8 +14,16 @@ declare module "fastify" {
   }
 }
 
-export function getBearerToken(request: FastifyRequest): string | undefined {
+function getBearerToken(request: FastifyRequest): string | undefined {
   return request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+}
+
+export function requireBearerToken(request: FastifyRequest): string {
+  const token = getBearerToken(request);
+  if (!token) {
+    throw new ApiError("sign_in_required");
+  }
+  return token;
 }
 
 export function requireUser(request: FastifyRequest): SessionUser {
@@ -31,14 +39,10 @@ export function registerAuthentication(api: Api, { database, clock }: ServerCont
   // preParsing runs after the rate limiter's onRequest hook, so a refused request costs no query.
   api.addHook("preParsing", async (request) => {
     const { access } = request.routeOptions.config;
-    const token = getBearerToken(request);
-    if (access === "public" || (access === "optional" && !token)) {
+    if (access === "public" || (access === "optional" && !getBearerToken(request))) {
       return;
     }
-    if (!token) {
-      throw new ApiError("sign_in_required");
-    }
-    const user = await findSessionUser(database, token, clock.now());
+    const user = await findSessionUser(database, requireBearerToken(request), clock.now());
     if (!user) {
       throw new ApiError("session_expired");
     }

@@ -44,3 +44,7 @@ export function findSessionUser(
     .where("expires_at", ">", now)
     .executeTakeFirst();
 }
+
+export async function revokeSession(database: Database, token: string): Promise<void> {
+  await database.deleteFrom("sessions").where("token_hash", "=", hashToken(token)).execute();
+}

@@ -11,7 +11,7 @@ export async function findWordBySpelling(database: Database, spelling: string) {
   const lowercaseSpelling = spelling.toLowerCase();
   const candidates = await database
     .selectFrom("words")
-    .select(["id", "is_published"])
+    .select(["id", "is_published", "created_at"])
     .where("search_key", "=", getSearchKey(spelling))
     .execute();
   const matches = candidates.filter((word) => word.id.toLowerCase() === lowercaseSpelling);

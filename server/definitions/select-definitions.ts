@@ -9,7 +9,7 @@ import { findWordBySpelling } from "./find-word-by-spelling";
 
 /** Builds the unfiltered query of definitions. `viewerId` is null for a signed-out reader. */
 export function selectDefinitions(database: Database, viewerId: string | null) {
-  return database.selectFrom("definitions").select(({ selectFrom, exists }) => [
+  return database.selectFrom("definitions").select((builder) => [
     "definitions.id",
     "definitions.word_id as wordId",
     "definitions.source",
@@ -26,24 +26,29 @@ export function selectDefinitions(database: Database, viewerId: string | null) {
     "definitions.position",
     "definitions.created_at as createdAt",
     "definitions.updated_at as updatedAt",
-    selectFrom("users")
+    builder
+      .selectFrom("users")
       .select("users.display_name")
       .whereRef("users.id", "=", "definitions.author_id")
       .as("authorName"),
-    selectFrom("votes")
+    builder
+      .selectFrom("votes")
       .select("votes.value")
       .where("votes.user_id", "=", viewerId)
       .whereRef("votes.definition_id", "=", "definitions.id")
       .as("myVote"),
-    exists(
-      selectFrom("flags")
-        .where("flags.user_id", "=", viewerId)
-        .whereRef("flags.definition_id", "=", "definitions.id"),
-    )
+    builder
+      .exists(
+        builder
+          .selectFrom("flags")
+          .where("flags.user_id", "=", viewerId)
+          .whereRef("flags.definition_id", "=", "definitions.id"),
+      )
       .$castTo<boolean>()
       .as("isFlaggedByMe"),
     jsonObjectFrom(
-      selectFrom("words")
+      builder
+        .selectFrom("words")
         .select(WORD_SUMMARY_COLUMNS)
         .whereRef("words.id", "=", "definitions.reference_word_id")
         .where("words.is_published", "=", true),
@@ -77,10 +82,10 @@ export async function listWordDefinitions(
 ): Promise<Definition[]> {
   const rows = await selectDefinitions(database, viewerId)
     .where("definitions.word_id", "=", wordId)
-    .where(({ eb, or, and }) =>
-      or([
-        eb("is_visible", "=", true),
-        and([eb("status", "=", "pending"), eb("author_id", "=", viewerId)]),
+    .where((builder) =>
+      builder.or([
+        builder("is_visible", "=", true),
+        builder.and([builder("status", "=", "pending"), builder("author_id", "=", viewerId)]),
       ]),
     )
     .orderBy(DEFINITION_ORDER)
