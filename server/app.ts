@@ -1,7 +1,8 @@
+import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
-import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
+import Fastify, { type FastifyInstance, type LogLevel } from "fastify";
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -17,15 +18,21 @@ import type { Api, AppSettings, Clock, Mailer, ServerContext } from "./context";
 import { createDatabase } from "./database/connection";
 import { listenForNotifications } from "./database/notification-listener";
 import { registerDefinitionRoutes } from "./definitions/routes";
+import { registerFavouriteRoutes } from "./favourites/routes";
 import { ApiError } from "./http/api-error";
 import { handleError } from "./http/error-handler";
+import { RequestLogController, serializeRequest } from "./http/request-log";
 import { createResponseCache } from "./http/response-cache";
 import { registerModerationRoutes } from "./moderation/routes";
+import { registerPickMaintenance } from "./picks/pick-maintenance";
+import { registerPickRoutes } from "./picks/routes";
 import { DICTIONARY_CHANNEL } from "./words/refresh-words";
 
 const MAX_BODY_BYTES = 64 * 1024;
 // A percent-encoded word id is several times longer than the id.
 const MAX_PATH_PARAMETER_LENGTH = 2000;
+// A smaller body, such as a list of suggestions, fits in a few packets as it is.
+const MIN_COMPRESSED_BYTES = 4096;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 export type AppOptions = {
@@ -33,7 +40,7 @@ export type AppOptions = {
   mailer: Mailer;
   clock: Clock;
   settings: AppSettings;
-  logger: FastifyServerOptions["logger"];
+  logLevel: LogLevel;
 };
 
 async function registerApi(api: Api, context: ServerContext): Promise<void> {
@@ -55,6 +62,9 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
   registerAccountRoutes(api, context);
   registerDefinitionRoutes(api, context);
   registerModerationRoutes(api, context);
+  registerFavouriteRoutes(api, context);
+  registerPickRoutes(api, context);
+  registerPickMaintenance(api, context);
 
   api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () =>
     api.swagger(),
@@ -69,9 +79,10 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
 }
 
 /** Builds the server without listening. The caller owns `options.pool` and closes it. */
-export async function buildApp({ logger, ...options }: AppOptions): Promise<FastifyInstance> {
+export async function buildApp({ logLevel, ...options }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
-    logger,
+    logger: { level: logLevel, serializers: { req: serializeRequest } },
+    logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTES,
     trustProxy: options.settings.trustedProxies,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
@@ -83,6 +94,7 @@ export async function buildApp({ logger, ...options }: AppOptions): Promise<Fast
   app.setNotFoundHandler(() => {
     throw new ApiError("not_found");
   });
+  await app.register(compress, { threshold: MIN_COMPRESSED_BYTES, globalDecompression: false });
 
   const responseCache = createResponseCache();
   const stopListening = await listenForNotifications({

@@ -4,6 +4,7 @@ import { useEffect } from "react";
 
 import type { Services } from "../../services/services";
 import { AppProviders } from "./AppProviders";
+import "./browser.css";
 
 const routeContext = require.context("../../app");
 

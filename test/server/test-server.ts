@@ -1,10 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import type { InjectOptions } from "fastify";
 
-import { createSession } from "../../server/accounts/sessions";
 import { buildApp } from "../../server/app";
 import type { AppSettings, Mail } from "../../server/context";
+import { insertUser } from "./insert-user";
 import { createTestDatabase } from "./test-database";
 
 export const TEST_SETTINGS: AppSettings = {
@@ -33,7 +31,7 @@ export async function createTestServer(settings: Partial<AppSettings> = {}) {
     mailer: { send: async (mail) => void sentMails.push(mail) },
     clock,
     settings: { ...TEST_SETTINGS, ...settings },
-    logger: false,
+    logLevel: "silent",
   });
 
   /** Sends a request to `path` under /api, as `options.user` or as a reader. */
@@ -52,18 +50,8 @@ export async function createTestServer(settings: Partial<AppSettings> = {}) {
     return { status: response.statusCode, body: response.json() };
   }
 
-  async function createUser(role: "member" | "moderator" = "member"): Promise<TestUser> {
-    const { id } = await connection.database
-      .insertInto("users")
-      .values({
-        email: `${randomUUID()}@verbete.example`,
-        display_name: `Test ${role}`,
-        role,
-        created_at: clock.now(),
-      })
-      .returning("id")
-      .executeTakeFirstOrThrow();
-    return { id, token: await createSession(connection.database, id, clock.now()) };
+  function createUser(role: "member" | "moderator" = "member"): Promise<TestUser> {
+    return insertUser(connection.database, role, clock.now());
   }
 
   async function close() {

@@ -1,0 +1,24 @@
+import { defineConfig } from "@playwright/test";
+
+import { getChromiumLaunchOptions } from "./dev/chromium";
+import { BASE_URL, OUTPUT_DIRECTORY } from "./test/browser/support/environment";
+
+export default defineConfig({
+  testDir: "test/browser",
+  outputDir: `${OUTPUT_DIRECTORY}/results`,
+  reporter: "list",
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: BASE_URL,
+    locale: "pt-BR",
+    viewport: { width: 390, height: 844 },
+    launchOptions: getChromiumLaunchOptions(),
+    screenshot: "only-on-failure",
+  },
+  webServer: {
+    command: "tsx test/browser/support/start-server.ts",
+    url: `${BASE_URL}/api/health`,
+    timeout: 600_000,
+  },
+});
