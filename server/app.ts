@@ -13,6 +13,7 @@ import type { Pool } from "pg";
 import { routes } from "../contract/routes";
 import { version } from "../package.json";
 import { registerAuthentication } from "./accounts/authentication";
+import { registerExpiredRowCleanup } from "./accounts/expired-row-cleanup";
 import { registerAccountRoutes } from "./accounts/routes";
 import type { Api, AppSettings, Clock, Mailer, ServerContext } from "./context";
 import { createDatabase } from "./database/connection";
@@ -60,6 +61,7 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
   });
   registerAuthentication(api, context);
   registerAccountRoutes(api, context);
+  registerExpiredRowCleanup(api, context);
   registerDefinitionRoutes(api, context);
   registerModerationRoutes(api, context);
   registerFavouriteRoutes(api, context);

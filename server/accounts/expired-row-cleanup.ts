@@ -1,5 +1,8 @@
 import { getBrasiliaDate } from "../../contract/brasilia-time";
+import type { Api, ServerContext } from "../context";
 import type { Database } from "../database/connection";
+
+const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
 
 /** Frees storage only: every query already ignores expired rows. */
 export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
@@ -7,4 +10,14 @@ export async function deleteExpiredRows(database: Database, now: Date): Promise<
     await database.deleteFrom(table).where("expires_at", "<=", now).execute();
   }
   await database.deleteFrom("submission_counts").where("date", "<", getBrasiliaDate(now)).execute();
+}
+
+export function registerExpiredRowCleanup(api: Api, { database, clock }: ServerContext): void {
+  const timer = setInterval(() => {
+    deleteExpiredRows(database, clock.now()).catch((error: unknown) =>
+      api.log.error(error, "Deleting expired rows failed"),
+    );
+  }, CLEANUP_INTERVAL_MS);
+  timer.unref();
+  api.addHook("onClose", async () => clearInterval(timer));
 }
