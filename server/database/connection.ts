@@ -3,8 +3,9 @@ import { Pool } from "pg";
 
 import type { CommunityTables } from "./tables/community";
 import type { DictionaryTables } from "./tables/dictionary";
+import type { PickTables } from "./tables/picks";
 
-export type Tables = DictionaryTables & CommunityTables;
+export type Tables = DictionaryTables & CommunityTables & PickTables;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
