@@ -15,7 +15,7 @@ piracema:
       text: Viagem dos peixes rio acima, contra a correnteza, na época da desova.
       example: Na piracema, a cachoeira parece correr para cima, toda de prata.
   broader: [migração]
-  associated: [cardume, desova, dourado, corredeira, defeso, cabeceira, pororoca, afinco]
+  associated: [cardume, desova, dourado, corredeira, defeso, cabeceira, pororoca]
 igarapé:
   senses:
     riacho:
@@ -108,7 +108,7 @@ jururu:
       antonyms: [animado, alegre, serelepe]
   associated: [sorumbático, muxoxo, amuado, suspiro, saudade, dengo, cafuné, alento]
 nhe-nhe-nhem:
-  syllables: nhe.nhe.NHEM
+  syllables: nhe-nhe-NHEM
   senses:
     falatorio:
       class: s.m.
@@ -292,7 +292,7 @@ dengo:
     carinho:
       class: s.m.
       labels: [affectionate]
-      text: Carinho demorado que se dá a quem se gosta.
+      text: Carinho demorado que se faz em alguém querido.
       example: Vem cá, que hoje você está precisando de um dengo.
       synonyms: [chamego, mimo, afago]
   family: [dengoso]
@@ -428,7 +428,7 @@ cafundó:
       labels: [informal, brazil]
       text: Lugar muito afastado, aonde é difícil chegar.
       example: Mora num cafundó onde o celular não pega, mas a Via Láctea pega inteira.
-      synonyms: [fim de mundo, brenha, confins, grotão]
+      synonyms: [fim de mundo, confins, grotão]
   associated: [ermo, rincão, recôndito, longínquo, vereda, tapera, sertão]
   expression: [cafundó do judas]
 cacimba:

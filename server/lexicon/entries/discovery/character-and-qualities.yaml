@@ -3,7 +3,7 @@ nefelibata:
     sonhador:
       class: s.2g.
       text: Pessoa que vive nas nuvens, mais atenta aos sonhos do que à realidade.
-      example: Nefelibata desde menino, saiu para comprar pão e voltou com um poema.
+      example: O nefelibata saiu para comprar pão e voltou com um poema.
       synonyms: [sonhador, devaneador, fantasista]
       antonyms: [realista, pragmático]
   family: [nefelibatismo, nefelibático]
@@ -93,8 +93,8 @@ taciturno:
       example: O taciturno relojoeiro só sorria quando todos os cucos cantavam juntos.
       synonyms: [calado, reservado, sisudo, sorumbático, casmurro]
       antonyms: [loquaz, expansivo, comunicativo]
-  family: [taciturnidade, tácito]
-  associated: [silêncio, lacônico, ensimesmado, circunspecto, introspecção, faroleiro]
+  family: [taciturnidade]
+  associated: [silêncio, lacônico, ensimesmado, circunspecto, introspecção]
 intrépido:
   senses:
     corajoso:
@@ -157,8 +157,7 @@ fagueiro:
       text: Que está alegre e sem preocupação nenhuma.
       example: Depois de três dias sumido, o gato voltou lépido e fagueiro.
       synonyms: [contente, satisfeito, prazenteiro]
-  family: [afagar, afago]
-  associated: [lépido, aragem, zéfiro, bucólico, faceiro]
+  associated: [lépido, aragem, zéfiro, bucólico, faceiro, afago]
   expression: [lépido e fagueiro]
 sorrateiro:
   senses:
@@ -188,8 +187,8 @@ pacato:
       example: A cidade é tão pacata que o cachorro dorme no meio da avenida.
       synonyms: [sossegado, tranquilo, pacífico, calmo, plácido]
       antonyms: [agitado, turbulento, briguento]
-  family: [pacatez, paz]
-  associated: [quietude, bucólico, fleumático, vilarejo, bonachão, remanso, coreto]
+  family: [pacatez]
+  associated: [quietude, bucólico, fleumático, vilarejo, bonachão, remanso, coreto, paz]
 meticuloso:
   senses:
     minucioso:
@@ -358,7 +357,7 @@ inefável:
       text: Tão belo ou tão intenso que não cabe em palavras.
       example: Há uma alegria inefável em tirar os sapatos ao chegar em casa.
       synonyms: [indizível, indescritível, inexprimível, inenarrável]
-      antonyms: [descritível, banal]
+      antonyms: [descritível]
   family: [inefabilidade]
   associated: [sublime, alumbramento, enlevo, etéreo, êxtase, plenitude, mistério]
 insólito:

@@ -81,6 +81,12 @@ faroleiro:
       class: s.m.
       text: Pessoa que cuida da torre de luz que orienta os navios à noite.
       example: O faroleiro nunca viajou, mas ajudou meio mundo a chegar.
+    gabola:
+      class: adj.
+      labels: [informal, brazil]
+      text: Que gosta de contar vantagem para impressionar os outros.
+      example: O primo faroleiro jura que já pescou um dourado com as mãos.
+      synonyms: [gabola, fanfarrão]
   family: [farol]
   associated: [ilha, rochedo, bruma, vigília, promontório, navegante, marulho, falésia]
 saltimbanco:
@@ -255,24 +261,23 @@ mamulengo:
   associated: [fantoche, marionete, títere, folguedo, ventríloquo, cordel, trupe]
 carranca:
   senses:
-    escultura:
-      class: s.f.
-      text: Cabeça de madeira de ar feroz, posta na proa dos barcos para espantar os maus espíritos.
-      example: A carranca desceu o São Francisco mostrando os dentes a cada curva.
     cara-fechada:
       class: s.f.
       text: Cara fechada de quem está de mau humor.
       example: A carranca do avô não resiste a dois minutos de neta.
       synonyms: [cara feia, tromba]
+    escultura:
+      class: s.f.
+      text: Cabeça de madeira de ar feroz, posta na proa dos barcos para espantar os maus espíritos.
+      example: A carranca desceu o São Francisco mostrando os dentes a cada curva.
   family: [carrancudo]
-  broader: [escultura]
-  associated: [proa, barqueiro, entalhe, amuleto, gárgula, artesanato, muiraquitã]
+  associated: [mau humor, escultura, proa, barqueiro, entalhe, amuleto, gárgula, artesanato, muiraquitã]
 panapaná:
   senses:
     borboletas:
-      class: s.m.
+      class: s.f.
       text: Bando de borboletas que voam juntas, formando uma nuvem.
-      example: A canoa encostou, e a margem levantou voo num panapaná amarelo.
+      example: A canoa encostou, e a margem levantou voo numa panapaná amarela.
       synonyms: [panapanã]
   broader: [bando]
   part: [borboleta]

@@ -268,7 +268,6 @@ idílio:
       synonyms: [romance, namoro]
     poema:
       class: s.m.
-      labels: [literary]
       text: Poema curto sobre a vida simples e os amores do campo.
       example: Escrevia idílios cheios de pastores sem nunca ter visto uma ovelha.
       synonyms: [écloga]

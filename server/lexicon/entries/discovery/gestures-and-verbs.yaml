@@ -20,7 +20,7 @@ afago:
       text: Palavra ou gesto que faz alguém se sentir querido.
       example: Sua mensagem foi um afago no meio de um dia difícil.
       synonyms: [agrado, mimo]
-  family: [afagar, fagueiro]
+  family: [afagar]
   narrower: [cafuné]
   associated: [ternura, chamego, dengo, ronronar, desvelo, acalentar]
 piparote:
@@ -84,10 +84,10 @@ trejeito:
       class: s.m.
       text: Movimento do rosto ou do corpo que chama a atenção por ser engraçado ou muito próprio.
       example: O bebê mal anda e já tem todos os trejeitos do avô.
-      synonyms: [careta, momice, esgar, cacoete]
+      synonyms: [careta, momice, esgar]
   family: [jeito, trejeitar]
   broader: [gesto]
-  associated: [mímica, muxoxo, piscadela, imitação, idiossincrasia, caricatura]
+  associated: [mímica, muxoxo, piscadela, imitação, idiossincrasia, caricatura, cacoete]
 pirueta:
   vowel: closed
   senses:
@@ -130,7 +130,7 @@ perambular:
       text: Andar de um lugar para outro sem destino certo.
       example: O melhor da viagem foi perambular pelas ruas que não estavam no guia.
       synonyms: [vagar, vaguear, zanzar, deambular, flanar]
-  family: [perambulação, ambulante]
+  family: [perambulação]
   broader: [andar]
   associated: [andarilho, errante, léu, andança, viela, notívago]
 flanar:
@@ -150,7 +150,7 @@ zanzar:
       labels: [informal]
       text: Andar à toa, para lá e para cá.
       example: Quando tem bolo no forno, a família inteira fica zanzando pela cozinha.
-      synonyms: [perambular, vagar, vaguear, rondar]
+      synonyms: [perambular, vagar, vaguear]
   broader: [andar]
   associated: [vaivém, léu, flanar, ziguezaguear, saracotear, irrequieto, bater perna]
 saracotear:
@@ -270,17 +270,17 @@ escarafunchar:
   associated: [baú, sótão, cacareco, garimpar, bisbilhotar, esmiuçar, cutucar]
 garimpar:
   senses:
+    minerar:
+      class: v.t./i.
+      text: Buscar ouro ou pedras preciosas na terra ou no cascalho dos rios.
+      example: O bisavô garimpou a vida inteira e dizia que o tesouro era o rio.
+      synonyms: [faiscar, minerar]
     procurar:
       class: v.t.
       labels: [figurative]
       text: Procurar com paciência coisas raras no meio de muitas sem valor.
       example: Passa os sábados garimpando discos na feira da praça.
       synonyms: [catar, caçar]
-    minerar:
-      class: v.t./i.
-      text: Buscar ouro ou pedras preciosas na terra ou no cascalho dos rios.
-      example: O bisavô garimpou a vida inteira e dizia que o tesouro era o rio.
-      synonyms: [faiscar, minerar]
   family: [garimpo, garimpeiro, garimpagem]
   associated: [bateia, pepita, brechó, alfarrabista, escarafunchar, serendipidade]
 bisbilhotar:
@@ -299,7 +299,6 @@ bebericar:
       text: Tomar um líquido aos golinhos, sem pressa.
       example: Bebericava o chá devagar, para a conversa durar mais.
       synonyms: [beberricar]
-      antonyms: [emborcar]
   family: [bebida]
   broader: [beber]
   associated: [gole, sorver, degustar, lambiscar, xícara, tertúlia, deleite]
@@ -437,7 +436,7 @@ escapulir:
       example: Os noivos escapuliram da festa para comer um cachorro-quente.
       synonyms: [escapar, fugir, esgueirar-se, safar-se, escafeder-se]
       antonyms: [ficar, permanecer]
-  family: [escapulida, escapada]
+  family: [escapulida]
   associated: [sorrateiro, surdina, brecha, fugaz, escorregadio, sair à francesa]
 burilar:
   senses:

@@ -355,9 +355,9 @@ algaravia:
       class: s.f.
       text: Fala embolada ou mistura de vozes em que não se entende nada.
       example: Na algaravia do porto, doze línguas discutiam o preço do mesmo peixe.
-      synonyms: [babel, vozerio, algazarra]
+      synonyms: [babel, vozerio]
   family: [algaraviar, algaraviada]
-  associated: [burburinho, balbúrdia, jargão, ininteligível, poliglota, tagarelice, quiproquó]
+  associated: [burburinho, balbúrdia, jargão, ininteligível, poliglota, tagarelice, quiproquó, algazarra]
 quiproquó:
   senses:
     engano:

@@ -162,8 +162,8 @@ iridescente:
       text: Que reflete as cores do arco-íris, como uma bolha de sabão.
       example: A libélula pousou no remo e descansou as asas iridescentes.
       synonyms: [irisado, furta-cor, nacarado]
-  family: [iridescência, arco-íris]
-  associated: [madrepérola, opala, prisma, pavão, colibri, caleidoscópio, matiz]
+  family: [iridescência]
+  associated: [madrepérola, opala, prisma, pavão, colibri, caleidoscópio, matiz, arco-íris]
 furta-cor:
   vowel: closed
   senses:

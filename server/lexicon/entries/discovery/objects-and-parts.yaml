@@ -6,7 +6,6 @@ ampulheta:
       text: Objeto que mede o tempo pela areia que escorre de um vaso de vidro para outro.
       example: Deitou a ampulheta de lado, na esperança de que as férias não acabassem.
       synonyms: [relógio de areia]
-  family: [ampola]
   broader: [relógio]
   associated: [areia, clepsidra, tempo, efêmero, átimo, pêndulo, escoar]
 caleidoscópio:
@@ -39,7 +38,6 @@ sextante:
       labels: [nautical]
       text: Instrumento com luneta e espelhos que mede o ângulo entre um astro e o horizonte.
       example: A velejadora leva um sextante, porque estrela não fica sem bateria.
-  family: [sexto]
   broader: [instrumento]
   part: [luneta, espelho]
   associated: [astrolábio, bússola, latitude, horizonte, singrar, cartógrafo]
@@ -68,10 +66,6 @@ cata-vento:
   associated: [biruta, moinho, pipa, aragem, rodopiar, lufada]
 biruta:
   senses:
-    indicador:
-      class: s.f.
-      text: Cone de pano preso a um mastro, que mostra a direção do vento nos aeroportos.
-      example: No campo de pouso, só a biruta e duas vacas esperavam o avião.
     amalucado:
       class: adj.
       labels: [informal, brazil]
@@ -79,6 +73,10 @@ biruta:
       example: Foi dele a ideia biruta de fazer piquenique no telhado.
       synonyms: [amalucado, maluco, doido]
       antonyms: [sensato]
+    indicador:
+      class: s.f.
+      text: Cone de pano preso a um mastro, que mostra a direção do vento nos aeroportos.
+      example: No campo de pouso, só a biruta e duas vacas esperavam o avião.
   associated: [vento, cata-vento, aeródromo, anemômetro, mastro, lufada, decolagem, parapente]
 aldrava:
   senses:
@@ -152,7 +150,7 @@ gelosia:
   senses:
     grade:
       class: s.f.
-      text: Grade de ripas cruzadas numa janela, que deixa ver a rua sem ser visto.
+      text: Grade de ripas cruzadas numa janela, por onde se vê a rua sem ser visto.
       example: Atrás da gelosia, alguém ouvia a serenata e fingia dormir.
       synonyms: [rótula]
   broader: [treliça]
@@ -362,19 +360,18 @@ gargalo:
   associated: [rolha, bojo, funil, saca-rolhas, gorgolejar, gole]
 lombada:
   senses:
-    livro:
-      class: s.f.
-      text: Lado do livro em que as folhas se prendem e que fica à vista na estante.
-      example: Em casa alheia, entorta logo o pescoço para ler as lombadas.
-      synonyms: [dorso, lombo]
     rua:
       class: s.f.
       labels: [brazil]
       text: Elevação construída de um lado a outro da rua para os carros irem mais devagar.
       example: Passou pela lombada bem devagar, com o bolo no colo.
       synonyms: [quebra-molas]
-  whole: [livro]
-  associated: [capa, encadernação, estante, orelha, colofão, calhamaço, alfarrábio]
+    livro:
+      class: s.f.
+      text: Lado do livro em que as folhas se prendem e que fica à vista na estante.
+      example: Em casa alheia, entorta logo o pescoço para ler as lombadas.
+      synonyms: [dorso, lombo]
+  associated: [rua, trânsito, livro, capa, encadernação, estante, orelha, colofão, calhamaço, alfarrábio]
 lúnula:
   senses:
     unha:

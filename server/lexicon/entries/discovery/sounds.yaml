@@ -172,10 +172,10 @@ algazarra:
       class: s.f.
       text: Barulho animado de muitas vozes, gritos e risadas.
       example: Pela algazarra, o bairro inteiro sabe que começou o recreio.
-      synonyms: [gritaria, vozerio, alarido, algaravia, barulheira]
+      synonyms: [gritaria, vozerio, alarido, barulheira]
       antonyms: [silêncio, quietude]
   broader: [barulho]
-  associated: [criançada, recreio, maritaca, fuzuê, balbúrdia, burburinho, folia]
+  associated: [criançada, recreio, maritaca, fuzuê, balbúrdia, burburinho, folia, algaravia]
 alarido:
   senses:
     gritaria:
@@ -332,7 +332,7 @@ uníssono:
 reverberar:
   senses:
     refletir:
-      class: v.t./i.
+      class: v.i.
       text: Refletir-se nas superfícies e se espalhar, como o som numa gruta ou a luz na areia.
       example: O último acorde ficou reverberando na catedral vazia.
       synonyms: [ressoar, ecoar, repercutir, refletir]
@@ -351,6 +351,11 @@ repicar:
       text: Tocar com batidas rápidas e alegres, como os sinos em dia de festa.
       example: Os sinos repicaram, e as andorinhas saíram todas da torre.
       synonyms: [badalar, bimbalhar, tanger]
+    cabelo:
+      class: v.t.
+      labels: [brazil]
+      text: Cortar o cabelo em mechas de comprimentos diferentes.
+      example: Pediu à cabeleireira que repicasse só as pontas.
   family: [repique]
   broader: [soar]
   associated: [sino, badalo, carrilhão, campanário, sineiro, quermesse, tilintar]

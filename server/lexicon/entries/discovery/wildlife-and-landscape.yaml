@@ -60,7 +60,7 @@ joão-de-barro:
       synonyms: [forneiro]
   family: [barro]
   broader: [pássaro]
-  associated: [ninho, forno, oleiro, mourão, bem-te-vi, afinco, taipa]
+  associated: [ninho, forno, oleiro, mourão, bem-te-vi, taipa]
 ornitorrinco:
   senses:
     animal:
@@ -89,7 +89,7 @@ tardígrado:
       example: Para um tardígrado, o musgo do muro é uma floresta sem fim.
       synonyms: [urso-d'água]
   broader: [invertebrado]
-  associated: [microscópio, musgo, líquen, resistência, dormência, resiliência, axolote, ubíquo]
+  associated: [microscópio, musgo, líquen, resistência, dormência, resiliência, axolote]
 náutilo:
   senses:
     animal:
@@ -340,7 +340,7 @@ meandro:
       labels: [figurative]
       text: Detalhes e caminhos complicados de um assunto.
       example: Só a tia-avó conhece os meandros do nosso parentesco.
-      synonyms: [complexidades, labirinto]
+      synonyms: [complexidade, labirinto]
   family: [meândrico]
   broader: [curva]
   whole: [rio]
@@ -390,7 +390,7 @@ estalactite:
       example: Faltam dois dedos e alguns séculos para a estalactite tocar o chão.
   broader: [espeleotema]
   whole: [caverna, gruta]
-  associated: [estalagmite, calcário, gotejar, espeleologia, coluna, clepsidra]
+  associated: [estalagmite, calcário, gotejar, espeleologia, coluna]
 maresia:
   senses:
     cheiro:

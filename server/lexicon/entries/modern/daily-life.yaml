@@ -60,7 +60,7 @@ varinha:
   senses:
     magica:
       class: s.f.
-      text: Bastão fino com que fadas, bruxos e mágicos fazem seus encantos.
+      text: Vareta ou bastão fino, como aquele com que fadas, bruxos e mágicos fazem seus encantos.
       example: Com um toque da varinha, a abóbora virou carruagem.
   family: [vara]
   associated: [fada, mágico, bruxo, feitiço, cartola]
@@ -414,6 +414,10 @@ corretivo:
       class: s.m.
       text: Creme da cor da pele que disfarça olheiras e manchas.
       example: Nem o corretivo escondeu a noite maldormida.
+    que-corrige:
+      class: adj.
+      text: Que serve para consertar um erro ou um defeito.
+      example: A fábrica adotou medidas corretivas depois da vistoria.
   family: [corrigir, correção, correto]
   associated: [caneta, rasura, estojo, borracha, maquiagem, olheira]
 gastronômico:

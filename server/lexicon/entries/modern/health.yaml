@@ -18,6 +18,12 @@ enjoado:
       text: Cansado de algo que se repete demais.
       example: Já estou enjoado de comer frango todo dia.
       synonyms: [farto, cansado, saturado]
+    exigente:
+      class: adj.
+      labels: [informal, brazil]
+      text: Que é difícil de agradar e reclama de tudo.
+      example: Meu gato é enjoado e só bebe água da torneira.
+      synonyms: [exigente, chato]
   family: [enjoo, enjoar, enjoativo]
   associated: [náusea, tontura, estômago, gravidez, barco]
 internado:
@@ -70,7 +76,7 @@ indolor:
       class: adj.
       text: Que não dói.
       example: Fique tranquilo, o exame é rápido e indolor.
-      antonyms: [doloroso, dolorido]
+      antonyms: [doloroso]
   family: [dor]
   associated: [anestesia, exame, procedimento, injeção, suave, analgésico, alívio]
 retina:
@@ -112,7 +118,7 @@ desidratado:
   senses:
     corpo:
       class: adj.
-      text: Que perdeu mais água do que o corpo precisa para funcionar bem.
+      text: Que perdeu tanta água que o corpo já não funciona bem.
       example: O corredor chegou desidratado e tomou soro.
       antonyms: [hidratado]
     alimento:

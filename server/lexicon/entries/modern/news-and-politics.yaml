@@ -88,17 +88,16 @@ esfaquear:
       class: v.t.
       text: Ferir alguém com golpes de faca.
       example: O homem foi preso por tentar esfaquear um segurança.
-      synonyms: [apunhalar]
   family: [faca, facada, esfaqueamento]
   broader: [ferir, agredir]
-  associated: [lâmina, arma branca, ferimento, crime]
+  associated: [lâmina, arma branca, ferimento, crime, apunhalar]
 revoltante:
   senses:
     indignante:
       class: adj.
       text: Tão injusto ou cruel que causa raiva.
       example: É revoltante ver tanta comida indo para o lixo.
-      synonyms: [ultrajante, inadmissível, escandaloso]
+      synonyms: [ultrajante, escandaloso]
   family: [revolta, revoltar, revoltado]
   associated: [injustiça, indignação, descaso, abuso, protesto]
 lixão:

@@ -201,7 +201,7 @@ enrolado:
   senses:
     em-rolo:
       class: adj.
-      text: Que dá voltas sobre si mesmo ou que está envolvido em alguma coisa.
+      text: Que dá voltas sobre si mesmo ou que está envolto em alguma coisa.
       example: Passou o domingo enrolado no cobertor.
       synonyms: [embrulhado, envolto]
       antonyms: [desenrolado, esticado]
@@ -332,7 +332,6 @@ traumatizado:
       class: adj.
       text: Marcado por uma experiência tão ruim que continua causando medo ou sofrimento.
       example: O cachorro ficou traumatizado com os fogos.
-      synonyms: [abalado]
   family: [trauma, traumatizar, traumático]
   associated: [medo, acidente, pesadelo, terapia, superar]
 enturmar:

@@ -260,7 +260,7 @@ cabeceio:
     lance:
       class: s.m.
       labels: [football]
-      text: Toque dado na bola com a testa ou com o alto do crânio.
+      text: Toque dado na bola com a testa ou com outra parte da cabeça.
       example: O goleiro espalmou o cabeceio do zagueiro.
       synonyms: [cabeçada, testada]
   family: [cabeça, cabecear]

@@ -87,6 +87,10 @@ operadora:
       class: s.f.
       text: Empresa que fornece um serviço como telefone, plano de saúde, cartão ou viagens.
       example: Troquei de operadora e mantive o mesmo número.
+    profissional:
+      class: s.f.
+      text: Mulher que trabalha controlando uma máquina ou um sistema.
+      example: A operadora do caixa conferiu o troco duas vezes.
   family: [operar, operador, operação]
   broader: [empresa]
   associated: [telefonia, plano, chip, sinal, fatura, portabilidade]
@@ -240,7 +244,7 @@ criptografado:
       class: adj.
       labels: [technology]
       text: Embaralhado por um código, de modo que só quem tem a chave consiga ler.
-      example: As mensagens são criptografadas antes de sair do celular.
+      example: Sem a senha, ninguém abre um arquivo criptografado.
       synonyms: [cifrado, codificado, encriptado]
   family: [criptografia, criptografar]
   associated: [senha, chave, código, sigilo, privacidade, decifrar]
@@ -426,6 +430,10 @@ produtora:
       class: s.f.
       text: Empresa que realiza filmes, programas, comerciais ou espetáculos.
       example: Uma produtora de Recife comprou os direitos do livro.
+    profissional:
+      class: s.f.
+      text: Mulher que cultiva ou fabrica algo, ou que organiza a realização de uma obra ou de um evento.
+      example: Compro o queijo direto de uma produtora da serra.
   family: [produzir, produção, produtor]
   broader: [empresa]
   associated: [estúdio, filme, roteiro, elenco, audiovisual]

@@ -62,11 +62,11 @@ bilionário:
   senses:
     pessoa:
       class: s.m.
-      text: Pessoa riquíssima, com fortuna de mil milhões ou mais.
+      text: Pessoa riquíssima, com fortuna de um bilhão ou mais.
       example: Um bilionário comprou a ilha inteira.
     valor:
       class: adj.
-      text: Que envolve uma quantia de mil milhões ou mais.
+      text: Que envolve uma quantia de um bilhão ou mais.
       example: A mineradora recebeu uma multa bilionária.
   family: [bilhão]
   broader: [rico]
@@ -570,7 +570,7 @@ cashback:
     devolucao:
       class: s.m.
       text: Parte do valor de uma compra que volta para o cliente como recompensa.
-      example: Paguei o lanche com o cashback da geladeira.
+      example: Comprei a geladeira e recebi cem reais de cashback.
   broader: [recompensa]
   associated: [desconto, cupom, cartão de crédito, compra, saldo, promoção, reembolso]
 consignado:

@@ -1,5 +1,6 @@
 kota:
   vowel: open
+  syllables: KO.ta
   senses:
     mais-velho:
       class: s.2g.
@@ -10,6 +11,7 @@ kota:
       antonyms: [kandengue]
   associated: [respeito, sabedoria, ancião, madala]
 kamba:
+  syllables: KAM.ba
   senses:
     amigo:
       class: s.2g.
@@ -92,6 +94,7 @@ mujimbo:
       synonyms: [boato, rumor, zum-zum]
   associated: [fofoca, notícia, maka, bula-bula]
 maka:
+  syllables: MA.ka
   senses:
     problema:
       class: s.f.
@@ -120,6 +123,7 @@ banga:
       synonyms: [estilo, vaidade, pose]
   associated: [tirar onda, drip, pavulagem, elegância]
 kandengue:
+  syllables: kan.DEN.gue
   senses:
     crianca:
       class: s.2g.
@@ -142,7 +146,7 @@ gasosa:
       labels: [slang, angola]
       text: Dinheiro dado por fora para conseguir um favor ou escapar de uma multa.
       example: O funcionário pediu gasosa para despachar o documento.
-      synonyms: [suborno, gorjeta]
+      synonyms: [suborno, propina]
   family: [gás, gasoso]
   broader: [bebida]
   associated: [molhar a mão, kumbu]
@@ -175,7 +179,7 @@ mwangolé:
       text: Pessoa de Angola, como os próprios angolanos dizem com orgulho.
       example: Mwangolé que se preza não dispensa o funje de sábado.
       synonyms: [angolano]
-  associated: [kamba, semba, kuduro, tuga]
+  associated: [kamba, semba, kuduro]
 estamos juntos:
   senses:
     despedida:
@@ -313,6 +317,7 @@ mola:
   family: [molejo]
   associated: [colchão, amortecedor, espiral, elástico, xitique]
 kanimambo:
+  syllables: ka.ni.MAM.bo
   senses:
     obrigado:
       class: interj.

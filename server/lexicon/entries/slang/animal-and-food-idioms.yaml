@@ -292,9 +292,10 @@ chá de sumiço:
     desaparecimento:
       class: loc.
       labels: [informal, humorous, brazil]
-      text: Bebida imaginária que teria tomado quem passa muito tempo sem aparecer nem dar notícia.
+      text: Ausência de quem passa muito tempo sem aparecer nem dar notícia.
       example: Pegou o dinheiro emprestado e tomou chá de sumiço.
   associated: [sumir, desaparecer, ghosting, dar no pé, ausência]
+  expression: [tomar chá de sumiço]
 torta de climão:
   senses:
     constrangimento:

@@ -264,7 +264,7 @@ encher o saco:
       example: Para de encher o saco da sua irmã!
       synonyms: [amolar, aporrinhar, importunar, pentelhar]
       antonyms: [deixar em paz]
-  associated: [de saco cheio, pegar no pé, chato, pentelho]
+  associated: [de saco cheio, pegar no pé, chato]
 encher a cara:
   senses:
     embebedar:
@@ -469,7 +469,7 @@ trocar as bolas:
       class: loc.
       labels: [informal, brazil]
       text: Tomar uma coisa ou uma pessoa por outra.
-      example: Troquei as bolas e dei parabéns ao gêmeo que não casou.
+      example: Troquei as bolas e fui ao dentista no dia do oculista.
       synonyms: [confundir-se, enganar-se, atrapalhar-se]
   associated: [engano, confusão, gafe, bugar]
 virar a casaca:
@@ -535,7 +535,6 @@ baixar a bola:
       text: Deixar de lado a arrogância ou a exaltação.
       example: Baixa a bola, que você ainda não ganhou nada.
       synonyms: [baixar a crista]
-      antonyms: [tirar onda]
   associated: [humildade, calma, marra, pegar leve]
 dar branco:
   senses:

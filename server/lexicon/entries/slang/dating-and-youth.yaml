@@ -150,7 +150,7 @@ talarico:
     traidor:
       class: s.m.
       labels: [slang, pejorative, brazil]
-      text: Pessoa que tenta conquistar quem já namora outra, sobretudo um amigo seu.
+      text: Pessoa que tenta conquistar o par amoroso de outra, sobretudo o de um amigo.
       example: O talarico mandou flores para a namorada do próprio primo.
       synonyms: [fura-olho]
   family: [talaricar, talaricagem]
@@ -181,7 +181,7 @@ tóxico:
       antonyms: [atóxico, inofensivo]
     abusivo:
       class: adj.
-      labels: [slang, pejorative, brazil, portugal]
+      labels: [informal, pejorative, brazil, portugal]
       text: Diz-se de pessoa, relação ou ambiente que desgasta e faz sofrer quem está por perto.
       example: Pediu demissão para se livrar de um chefe tóxico.
       synonyms: [abusivo]
@@ -221,7 +221,7 @@ mood:
       synonyms: [humor, ânimo, astral]
   associated: [vibe, bad, meme, é sobre isso]
 delulu:
-  syllables: de.LU.lu
+  syllables: none
   senses:
     iludido:
       class: adj.

@@ -5,7 +5,7 @@ noob:
       class: s.2g.
       labels: [slang, internet, pejorative, brazil, portugal, games]
       text: Jogador iniciante, ou que comete erros de quem acabou de começar.
-      example: Sou tão noob que caí no buraco do tutorial.
+      example: Só um noob cai no buraco logo no tutorial.
       synonyms: [novato, iniciante, principiante]
       antonyms: [veterano, craque]
   associated: [videogame, perna de pau, upar, nabo]
@@ -234,17 +234,17 @@ meter o shape:
 shape:
   syllables: none
   senses:
-    prancha:
-      class: s.m.
-      labels: [sport]
-      text: Tábua do skate, sobre a qual se apoiam os pés.
-      example: Errou a manobra e partiu o shape ao meio.
     corpo:
       class: s.m.
       labels: [slang, brazil]
       text: Forma do corpo, sobretudo quando trabalhado na academia.
       example: Com seis meses de treino, o shape começou a aparecer.
       synonyms: [físico, forma]
+    prancha:
+      class: s.m.
+      labels: [sport]
+      text: Tábua do skate, sobre a qual se apoiam os pés.
+      example: Errou a manobra e partiu o shape ao meio.
   associated: [músculo, academia, sarado, marombeiro, skate]
   expression: [meter o shape]
 marombeiro:

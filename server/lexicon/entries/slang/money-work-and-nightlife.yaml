@@ -41,6 +41,11 @@ liso:
       text: Diz-se do cabelo sem ondas nem cachos.
       example: Ela tem o cabelo liso como o do pai.
       antonyms: [crespo, cacheado]
+    sem-estampa:
+      class: adj.
+      text: De uma cor só, sem estampa nem enfeite.
+      example: Prefiro camiseta lisa, que combina com tudo.
+      antonyms: [estampado]
     sem-dinheiro:
       class: adj.
       labels: [slang, brazil, portugal]
@@ -279,7 +284,7 @@ rangar:
       labels: [slang, brazil]
       text: Fazer uma refeição ou um lanche.
       example: Vamos rangar antes de pegar a estrada.
-      synonyms: [comer, pitar]
+      synonyms: [comer]
       antonyms: [jejuar]
   family: [rango]
   associated: [larica, fome, fazer uma boquinha, brocado]
@@ -352,16 +357,16 @@ porre:
   expression: [tomar um porre]
 balada:
   senses:
-    cancao:
-      class: s.f.
-      text: Canção lenta e romântica.
-      example: O disco termina com uma balada ao piano.
     festa:
       class: s.f.
       labels: [slang, brazil]
       text: Festa ou casa noturna onde se dança até tarde.
       example: Voltamos da balada com o sol nascendo.
       synonyms: [noitada, boate, festa]
+    cancao:
+      class: s.f.
+      text: Canção lenta e romântica.
+      example: O disco termina com uma balada ao piano.
   family: [baladeiro]
   associated: [música, dançar, esquenta, after, rolê, sextou]
 muvuca:

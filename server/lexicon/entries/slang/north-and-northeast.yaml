@@ -267,7 +267,7 @@ macho:
       class: adj.
       labels: [informal, brazil]
       text: Que mostra ou quer mostrar valentia.
-      example: Bancou o macho até a barata voar.
+      example: Ele era muito macho até a barata voar.
       synonyms: [valente, valentão]
     vocativo:
       class: s.m.
@@ -276,7 +276,7 @@ macho:
       example: Macho, tu viu o jogo ontem?
       synonyms: [cara, mano]
   family: [machismo, machista, machão]
-  associated: [masculino, sexo, casal]
+  associated: [masculino, casal]
 leso:
   senses:
     bobo:
@@ -317,7 +317,7 @@ gaiato:
   senses:
     brincalhao:
       class: adj.
-      labels: [informal, northeast]
+      labels: [informal, brazil]
       text: Que faz graça de tudo e tem sempre uma piada pronta.
       example: Um passageiro gaiato pediu ao piloto para descer na próxima.
       synonyms: [brincalhão, engraçado, gozador]
@@ -545,6 +545,12 @@ pai d'égua:
   associated: [égua, elogio, porreta, tri]
 maninho:
   senses:
+    irmao:
+      class: s.m.
+      labels: [informal, affectionate]
+      text: Jeito carinhoso de chamar um irmão, sobretudo o mais novo.
+      example: Ela não larga o maninho desde que ele nasceu.
+      synonyms: [irmãozinho]
     vocativo:
       class: s.m.
       labels: [slang, affectionate, north]

@@ -62,7 +62,7 @@ pentelho:
       text: Cada um dos pelos que nascem na região genital.
       example: Reclamou que havia um pentelho no sabonete.
   family: [pentelhar, pentelhação]
-  associated: [encher o saco, pegar no pé, pirralho]
+  associated: [encher o saco, pegar no pé]
 folgado:
   senses:
     largo:
@@ -95,7 +95,7 @@ otário:
       class: s.m.
       labels: [slang, pejorative, brazil, portugal]
       text: Pessoa que se deixa enganar com facilidade.
-      example: O vendedor achou que eu era otário e dobrou o preço.
+      example: O vendedor achou que eu era um otário e dobrou o preço.
       synonyms: [trouxa, mané, pato, tolo]
       antonyms: [malandro, esperto]
   associated: [golpe, trambique, picareta, ingenuidade]
@@ -221,7 +221,7 @@ perua:
   senses:
     ave:
       class: s.f.
-      text: Fêmea da grande ave de quintal que se costuma assar no Natal.
+      text: Fêmea do peru, ave grande que se costuma assar no Natal.
       example: A perua chocou dez ovos.
     veiculo:
       class: s.f.
@@ -289,7 +289,7 @@ pé-frio:
       class: s.m.
       labels: [informal, brazil]
       text: Pessoa que parece levar azar aonde vai.
-      example: Sou tão pé-frio que o time perde sempre que vou ao estádio.
+      example: Não leva esse pé-frio ao estádio, que o time perde.
       synonyms: [azarado, azarento]
       antonyms: [pé-quente, sortudo]
   associated: [azar, urucubaca, superstição, torcida]
@@ -365,7 +365,7 @@ bafafá:
       labels: [informal, brazil]
       text: Confusão com muita gente falando e discutindo ao mesmo tempo.
       example: O gol anulado causou o maior bafafá.
-      synonyms: [rebuliço, tumulto, auê, fuzuê, quiproquó]
+      synonyms: [rebuliço, tumulto, auê, fuzuê]
   associated: [barraco, treta, falatório, polêmica]
 auê:
   senses:
@@ -540,6 +540,12 @@ pechincha:
       example: Esse casaco de brechó foi uma pechincha.
       synonyms: [bagatela, achado]
       antonyms: [facada]
+    regateio:
+      class: s.f.
+      labels: [informal, brazil]
+      text: Conversa em que o comprador tenta baixar o preço.
+      example: Na base da pechincha, levei a rede pela metade.
+      synonyms: [regateio, barganha]
   family: [pechinchar, pechincheiro]
   associated: [desconto, liquidação, a preço de banana, merreca]
 borocoxô:

@@ -299,7 +299,7 @@ tanga:
   senses:
     roupa:
       class: s.f.
-      text: Peça pequena de roupa que cobre apenas a região abaixo da cintura.
+      text: Peça de roupa bem pequena, presa aos quadris, que cobre só as partes íntimas.
       example: Comprou uma tanga nova para ir à praia.
     mentira:
       class: s.f.
@@ -327,7 +327,7 @@ estar-se nas tintas:
       labels: [informal, portugal]
       text: Não dar a menor importância a algo ou a alguém.
       example: Estou-me nas tintas para o que os vizinhos pensam.
-      synonyms: [não estar nem aí, lixar-se]
+      synonyms: [não estar nem aí]
       antonyms: [importar-se]
   associated: [indiferença, desprezo, ignorar, dar de ombros]
 dar graxa:
@@ -459,7 +459,7 @@ ficar em águas de bacalhau:
       example: A ponte prometida ficou em águas de bacalhau.
       synonyms: [gorar, dar em nada]
       antonyms: [concretizar-se]
-  associated: [acabar em pizza, promessa, engavetar, miar]
+  associated: [acabar em pizza, promessa, engavetar]
 muitos anos a virar frangos:
   senses:
     experiencia:
@@ -481,7 +481,7 @@ pitéu:
   senses:
     iguaria:
       class: s.m.
-      labels: [informal, portugal, angola]
+      labels: [informal, brazil, portugal, angola]
       text: Comida muito saborosa.
       example: Este arroz de polvo está um pitéu.
       synonyms: [iguaria, petisco, manjar, quitute]
@@ -494,7 +494,7 @@ dar barraca:
       labels: [slang, portugal]
       text: Correr mal à vista de todos, causando vergonha ou escândalo.
       example: O microfone falhou e a cerimônia deu barraca.
-      synonyms: [dar bronca, dar vexame]
+      synonyms: [dar vexame]
   associated: [meter água, pagar mico, fiasco, deu ruim]
 boleia:
   vowel: open
@@ -507,7 +507,7 @@ boleia:
       synonyms: [cabine]
     carona:
       class: s.f.
-      labels: [informal, portugal, angola, mozambique]
+      labels: [portugal, angola, mozambique]
       text: Viagem de graça no veículo de outra pessoa.
       example: Dás-me boleia até à estação?
       synonyms: [carona]

@@ -38,7 +38,7 @@ bué:
       class: adv.
       labels: [slang, portugal, angola]
       text: Em grande quantidade ou com muita intensidade.
-      example: Estava bué gente na praia e eu fiquei bué cansado.
+      example: Ontem deitei-me tarde e hoje estou bué cansado.
       synonyms: [muito, imenso, maningue, tótil]
       antonyms: [pouco]
   associated: [fixe, ya, mó]
@@ -182,7 +182,7 @@ caloiro:
   senses:
     novato:
       class: s.m.
-      labels: [informal, portugal]
+      labels: [portugal]
       text: Estudante que acaba de entrar na universidade.
       example: Os caloiros andam perdidos à procura da cantina.
       synonyms: [calouro, novato]
@@ -423,7 +423,7 @@ cromo:
     figurinha:
       class: s.m.
       text: Pequena estampa colorida que se coleciona e se cola num álbum.
-      example: Só me faltam dois cromos para acabar a caderneta.
+      example: Só faltam dois cromos para eu completar o álbum.
       synonyms: [figurinha]
     esquisito:
       class: s.m.

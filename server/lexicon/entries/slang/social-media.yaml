@@ -78,7 +78,6 @@ mitar:
       text: Fazer ou dizer algo tão bom que vira motivo de admiração geral.
       example: O goleiro mitou e pegou três pênaltis.
       synonyms: [arrasar, brilhar, lacrar]
-      antonyms: [vacilar]
   family: [mito, mitada]
   associated: [brabo, lenda, façanha, amassar]
 trollar:
@@ -180,7 +179,7 @@ fanfiqueiro:
       class: s.m.
       labels: [slang, internet, humorous, brazil]
       text: Pessoa que inventa casos ou imagina romances inteiros a partir de quase nada.
-      example: Sou tão fanfiqueira que recebo um bom-dia e já planejo o casamento.
+      example: Essa fanfiqueira recebe um bom-dia e já planeja o casamento.
   family: [fanfic, fanficar]
   associated: [delulu, emocionado, imaginação, lorota]
 biscoiteiro:
@@ -203,7 +202,7 @@ blogueirinha:
       class: s.f.
       labels: [slang, internet, humorous, brazil]
       text: Pessoa que posa e mostra a rotina nas redes como se fosse uma influenciadora famosa.
-      example: Minha avó está toda blogueirinha, fotografando até o café.
+      example: Minha avó virou blogueirinha e fotografa até o café.
   family: [blog, blogueiro]
   associated: [influenciador, selfie, seguidor, biscoiteiro, postar]
 cringe:
@@ -376,14 +375,14 @@ cancelado:
     desmarcado:
       class: adj.
       text: Que deixou de valer ou não vai mais acontecer.
-      example: O voo foi cancelado por causa da neblina.
+      example: O painel mostrava seis voos cancelados por causa da neblina.
       synonyms: [anulado, desmarcado]
       antonyms: [confirmado]
     rejeitado:
       class: adj.
       labels: [slang, internet, brazil, portugal]
       text: Rejeitado por muita gente nas redes depois de dizer ou fazer algo tido como inaceitável.
-      example: O humorista foi cancelado por causa de uma piada antiga.
+      example: O humorista está cancelado por causa de uma piada antiga.
       synonyms: [boicotado]
   family: [cancelar, cancelamento]
   associated: [exposed, hater, polêmica, passar pano]

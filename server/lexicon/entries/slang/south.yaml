@@ -244,7 +244,7 @@ daí:
       example: Ele dormiu mal, daí o mau humor.
     entao:
       class: adv.
-      labels: [informal, south]
+      labels: [informal, brazil]
       text: Liga os fatos de uma história, como “então”, e no Paraná também fecha a frase.
       example: A gente almoça primeiro e vai ao parque depois, daí.
       synonyms: [então, aí]
@@ -339,9 +339,14 @@ barbaridade:
   senses:
     crueldade:
       class: s.f.
-      text: Ação muito cruel, ou afirmação absurda.
+      text: Ação muito cruel.
       example: O livro conta as barbaridades cometidas na guerra.
-      synonyms: [atrocidade, crueldade, absurdo]
+      synonyms: [atrocidade, crueldade]
+    absurdo:
+      class: s.f.
+      text: Coisa absurda que alguém diz ou faz.
+      example: O candidato falou cada barbaridade no debate!
+      synonyms: [absurdo, disparate]
     espanto:
       class: interj.
       labels: [slang, rio-grande-do-sul]

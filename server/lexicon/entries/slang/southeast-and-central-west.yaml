@@ -48,7 +48,6 @@ arredar:
       example: Arreda um pouquinho para eu sentar.
       synonyms: [afastar, deslocar]
       antonyms: [aproximar]
-  family: [arredio]
   associated: [empurrar, espaço, sô]
   expression: [não arredar pé]
 bão:
@@ -387,7 +386,7 @@ mó:
       class: adv.
       labels: [slang, southeast]
       text: Forma encurtada de “maior”, usada para dar força ao que se diz.
-      example: O filme é mó legal, mas dá mó medo.
+      example: O filme é mó legal, você tem que ver.
       synonyms: [muito, super, tri, bué]
   family: [moer]
   whole: [moinho]

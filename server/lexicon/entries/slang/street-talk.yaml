@@ -108,7 +108,7 @@ parada:
     desfile:
       class: s.f.
       text: Desfile pelas ruas em dia de festa ou de manifestação.
-      example: A avenida fechou para a parada.
+      example: A banda da escola abriu a parada de Sete de Setembro.
       synonyms: [desfile]
     coisa:
       class: s.f.
@@ -195,16 +195,16 @@ mina:
   expression: [mina de ouro]
 papo:
   senses:
-    ave:
-      class: s.m.
-      text: Bolsa na garganta das aves, onde a comida fica antes de ser digerida.
-      example: A galinha encheu o papo de milho.
     conversa:
       class: s.m.
       labels: [informal, brazil]
       text: Conversa solta, sem cerimônia.
       example: O papo estava tão bom que perdi a hora.
       synonyms: [conversa, prosa, bate-papo]
+    ave:
+      class: s.m.
+      text: Bolsa na garganta das aves, onde a comida fica antes de ser digerida.
+      example: A galinha encheu o papo de milho.
   family: [papear, papudo, papada]
   associated: [resenha]
   expression: [bater papo, papo furado, papo reto, estar no papo]
@@ -239,7 +239,7 @@ maneiro:
       class: adj.
       labels: [slang, brazil]
       text: Que é interessante, divertido ou bonito de ver.
-      example: Que maneira essa sua bicicleta!
+      example: Achei muito maneiro esse seu tênis.
       synonyms: [legal, bacana, irado, da hora, massa]
       antonyms: [chato, sem graça]
   associated: [sinistro, show, caraca, elogio]
@@ -454,9 +454,13 @@ manjar:
   senses:
     doce:
       class: s.m.
-      text: Doce branco e firme de leite de coco, ou qualquer comida muito fina.
+      text: Doce branco e firme, feito com leite de coco.
       example: No Natal sempre tem manjar com calda de ameixa.
-      synonyms: [iguaria]
+    iguaria:
+      class: s.m.
+      text: Comida muito fina e saborosa.
+      example: Depois da trilha, até pão com ovo parecia um manjar.
+      synonyms: [iguaria, pitéu]
     saber:
       class: v.t.
       labels: [slang, brazil]
@@ -606,6 +610,12 @@ bolado:
       example: Fiquei bolado com o que você disse ontem.
       synonyms: [grilado, encucado, cismado, chateado]
       antonyms: [de boa, tranquilo]
+    planejado:
+      class: adj.
+      labels: [informal, brazil]
+      text: Imaginado ou planejado de certo modo.
+      example: Foi um plano muito bem bolado.
+      synonyms: [planejado, pensado]
   associated: [preocupação, pistola, bad, com a pulga atrás da orelha]
 grilado:
   senses:
@@ -676,7 +686,7 @@ foda:
       labels: [slang, vulgar, brazil]
       text: Muito difícil de fazer ou de aguentar.
       example: É foda trabalhar o mês inteiro e não sobrar nada.
-      synonyms: [dureza, osso, complicado]
+      synonyms: [osso, complicado]
     sexo:
       class: s.f.
       labels: [slang, vulgar, brazil, portugal]
