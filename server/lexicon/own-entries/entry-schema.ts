@@ -57,7 +57,12 @@ const senseSchema = z
       .min(10)
       .max(240)
       .regex(/^[\p{Lu}“].*[.!?]”?$/u, "Expected an uppercase first letter and final punctuation"),
-    example: z.string().overwrite(cleanText).min(5).max(300),
+    example: z
+      .string()
+      .overwrite(cleanText)
+      .min(5)
+      .max(300)
+      .regex(/[.!?…]”?$/u, 'Expected final punctuation; quote a value that contains " #"'),
     synonyms: lemmaListSchema,
     antonyms: lemmaListSchema,
   })

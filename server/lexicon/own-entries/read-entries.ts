@@ -1,22 +1,60 @@
+import { isUtf8 } from "node:buffer";
 import { readdir, readFile } from "node:fs/promises";
 import path from "node:path";
 
-import { parseDocument } from "yaml";
+import { isMap, isScalar, parseDocument, type Document, type ParsedNode } from "yaml";
+import type { z } from "zod";
 
+import { cleanLemma } from "../../../contract/text";
 import { COLLECTIONS, entryFileSchema, type Collection, type OwnEntry } from "./entry-schema";
 
 type ParsedFile = { entries: OwnEntry[]; errors: string[] };
 
-export function parseEntryFile(content: string, collection: Collection): ParsedFile {
-  // The failsafe schema keeps headwords such as "no" and "null" as strings.
-  const document = parseDocument(content, { schema: "failsafe" });
+function getKeyText(key: ParsedNode): string {
+  return isScalar(key) ? cleanLemma(key.source) : "";
+}
+
+/** Returns the lemma of the entry that contains the character at `offset`, if there is one. */
+function findLemmaAtOffset({ contents }: Document.Parsed, offset: number): string | undefined {
+  const keys = isMap(contents) ? contents.items.map((item) => item.key) : [];
+  const precedingKey = keys.findLast((key) => key.range[0] <= offset);
+  return precedingKey && getKeyText(precedingKey);
+}
+
+function formatError(location: string | undefined, message: string): string {
+  return location ? `${location}: ${message}` : message;
+}
+
+function formatSchemaIssue(issue: z.core.$ZodIssue): string {
+  // Zod nests the cause of an invalid key under a generic message.
+  const causes = issue.code === "invalid_key" ? issue.issues : [issue];
+  return formatError(issue.path.join("."), causes.map((cause) => cause.message).join("; "));
+}
+
+function parseYaml(content: string): Document.Parsed {
+  // Pasted text has no-break spaces, which YAML does not accept as separators.
+  return parseDocument(content.replaceAll("\u00a0", " "), {
+    // The failsafe schema keeps headwords such as "no" and "null" as strings.
+    schema: "failsafe",
+    // The entry schema cleans keys, so keys that are equal once cleaned would overwrite each other.
+    uniqueKeys: (first, second) => getKeyText(first) === getKeyText(second),
+  });
+}
+
+function parseEntryFile(content: Buffer, collection: Collection): ParsedFile {
+  if (!isUtf8(content)) {
+    return { entries: [], errors: ["Expected a file encoded in UTF-8"] };
+  }
+  const document = parseYaml(content.toString("utf8"));
   if (document.errors.length > 0) {
-    return { entries: [], errors: document.errors.map((error) => error.message) };
+    const errors = document.errors.map((error) =>
+      formatError(findLemmaAtOffset(document, error.pos[0]), error.message),
+    );
+    return { entries: [], errors };
   }
   const result = entryFileSchema.safeParse(document.toJS());
   if (!result.success) {
-    const errors = result.error.issues.map((issue) => `${issue.path.join(".")}: ${issue.message}`);
-    return { entries: [], errors };
+    return { entries: [], errors: result.error.issues.map(formatSchemaIssue) };
   }
   const entries = Object.entries(result.data).map(([lemma, entry]) => ({
     ...entry,
@@ -34,12 +72,10 @@ export async function readOwnEntries(entriesDirectory: string): Promise<OwnEntry
 
   for (const collection of COLLECTIONS) {
     const fileNames = await readdir(path.join(entriesDirectory, collection));
-    for (const fileName of fileNames.filter((name) => name.endsWith(".yaml")).toSorted()) {
+    for (const fileName of fileNames.filter((name) => !name.startsWith(".")).toSorted()) {
       const filePath = path.join(collection, fileName);
-      const parsed = parseEntryFile(
-        await readFile(path.join(entriesDirectory, filePath), "utf8"),
-        collection,
-      );
+      const content = await readFile(path.join(entriesDirectory, filePath));
+      const parsed = parseEntryFile(content, collection);
       errors.push(...parsed.errors.map((message) => `${filePath}: ${message}`));
       for (const entry of parsed.entries) {
         const previousFilePath = filePathByLemma.get(entry.lemma);
