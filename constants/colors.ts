@@ -11,6 +11,7 @@ const light = {
   positive: "#2F6F4B",
   negative: "#B02F48",
   backdrop: "#1A161166",
+  wallpaper: "#8FA6C8",
 };
 
 export type Colors = typeof light;
@@ -29,6 +30,7 @@ const dark: Colors = {
   positive: "#7CC796",
   negative: "#EC8497",
   backdrop: "#000000A6",
+  wallpaper: "#3F5577",
 };
 
 export const COLORS = { light, dark };

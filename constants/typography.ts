@@ -8,6 +8,9 @@ export const FONTS = {
   semiboldItalic: "SourceSerif4_600SemiBold_Italic",
 } as const;
 
+/** Mean advance of a semibold letter as a fraction of the font size, rounded up. */
+export const LETTER_WIDTH_RATIO = 0.56;
+
 export const TYPOGRAPHY = {
   headword: { fontFamily: FONTS.semibold, fontSize: 40, lineHeight: 50 },
   screenTitle: { fontFamily: FONTS.semibold, fontSize: 26, lineHeight: 34 },

@@ -5,9 +5,11 @@ type IconSymbols = { ios: SFSymbol; material: AndroidSymbol; isFilled?: true };
 const symbols = {
   add: { ios: "plus", material: "add" },
   back: { ios: "arrow.left", material: "arrow_back" },
+  bell: { ios: "bell", material: "notifications" },
   check: { ios: "checkmark", material: "check" },
   chevronRight: { ios: "chevron.right", material: "chevron_right" },
   clear: { ios: "xmark.circle.fill", material: "cancel", isFilled: true },
+  clock: { ios: "clock", material: "schedule" },
   close: { ios: "xmark", material: "close" },
   delete: { ios: "trash", material: "delete" },
   dice: { ios: "die.face.5", material: "casino" },

@@ -1,11 +1,9 @@
 import clamp from "lodash/clamp";
 import { useWindowDimensions } from "react-native";
 
-import { TYPOGRAPHY } from "../../constants/typography";
+import { LETTER_WIDTH_RATIO, TYPOGRAPHY } from "../../constants/typography";
 import { AppText, type AppTextProps } from "./AppText";
 
-// Mean advance of a semibold Source Serif letter as a fraction of the font size, rounded up.
-const LETTER_WIDTH_RATIO = 0.56;
 const MIN_FONT_SIZE = 15;
 
 type HeadwordProps = Omit<AppTextProps, "children"> & { lemma: string; availableWidth: number };

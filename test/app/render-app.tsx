@@ -5,6 +5,7 @@ import type { Services } from "../../services/services";
 import { useSessionStore } from "../../stores/session-store";
 import { createInMemoryApi, type InMemoryApi } from "./in-memory-api";
 import { SESSION_TOKEN } from "./in-memory-member";
+import { createPushGatewayMock } from "./push-gateway-mock";
 import { killApp } from "./reset-app";
 
 type RenderOptions = { api?: InMemoryApi; isSignedIn?: boolean; services?: Partial<Services> };
@@ -26,6 +27,8 @@ export async function renderApp(
   const allServices: Services = {
     apiClient: api,
     webUrl: "https://verbete.example",
+    pushGateway: createPushGatewayMock(),
+    widgetGateway: null,
     ...services,
   };
   const view = renderRouter("./app", {

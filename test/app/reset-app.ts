@@ -2,12 +2,19 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { i18n } from "../../locales/i18n";
 import { useConnectionStore } from "../../stores/connection-store";
+import { useReminderStore } from "../../stores/reminder-store";
 import { useSessionStore } from "../../stores/session-store";
 import { useSettingsStore } from "../../stores/settings-store";
 import { useToastStore } from "../../stores/toast-store";
 import { device } from "./device";
 
-const STORES: any[] = [useConnectionStore, useSessionStore, useSettingsStore, useToastStore];
+const STORES: any[] = [
+  useConnectionStore,
+  useReminderStore,
+  useSessionStore,
+  useSettingsStore,
+  useToastStore,
+];
 
 /** Discards what the app holds in memory and keeps what it stored, as killing the process does. */
 export async function killApp() {
