@@ -23,6 +23,10 @@ export class NetworkError extends Error {
   }
 }
 
+export function isWordNotFoundError(error: unknown): boolean {
+  return error instanceof ResponseError && error.body.code === "word_not_found";
+}
+
 /** Returns the text to show a user for a failed request. */
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ResponseError) {

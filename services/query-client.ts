@@ -1,6 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 
-const STALE_TIME_MS = 30_000;
+export const STALE_TIME_MS = 30_000;
 
 export function createQueryClient(): QueryClient {
   // Connectivity is judged by the API's answers (see the connection store), so requests never pause.

@@ -8,6 +8,7 @@ import { ServicesContext } from "../../hooks/useServices";
 import { createQueryClient } from "../../services/query-client";
 import type { Services } from "../../services/services";
 import { createRequestApi } from "../../stores/request-api";
+import { BackgroundTasks } from "./BackgroundTasks";
 
 export function AppProviders({ services, children }: { services: Services; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
@@ -20,6 +21,7 @@ export function AppProviders({ services, children }: { services: Services; child
   return (
     <ServicesContext value={boundServices}>
       <QueryClientProvider client={queryClient}>
+        {isReady && <BackgroundTasks />}
         <GestureHandlerRootView>{isReady && children}</GestureHandlerRootView>
       </QueryClientProvider>
     </ServicesContext>

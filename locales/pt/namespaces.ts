@@ -1,7 +1,15 @@
+export { about } from "./about";
+export { account } from "./account";
 export { common } from "./common";
+export { contributions } from "./contributions";
+export { definitionForm } from "./definition-form";
+export { favourites } from "./favourites";
 export { grammar } from "./grammar";
-export { reminder } from "./reminder";
-export { widgets } from "./widgets";
+export { moderation } from "./moderation";
 export { morphology } from "./morphology";
+export { reminder } from "./reminder";
 export { search } from "./search";
+export { settings } from "./settings";
+export { signIn } from "./sign-in";
+export { widgets } from "./widgets";
 export { word } from "./word";

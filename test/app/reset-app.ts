@@ -1,7 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { i18n } from "../../locales/i18n";
+import { useCacheStore } from "../../stores/cache-store";
 import { useConnectionStore } from "../../stores/connection-store";
+import { useFavouritesStore } from "../../stores/favourites-store";
+import { useHistoryStore } from "../../stores/history-store";
 import { useReminderStore } from "../../stores/reminder-store";
 import { useSessionStore } from "../../stores/session-store";
 import { useSettingsStore } from "../../stores/settings-store";
@@ -9,7 +12,10 @@ import { useToastStore } from "../../stores/toast-store";
 import { device } from "./device";
 
 const STORES: any[] = [
+  useCacheStore,
   useConnectionStore,
+  useFavouritesStore,
+  useHistoryStore,
   useReminderStore,
   useSessionStore,
   useSettingsStore,

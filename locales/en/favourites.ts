@@ -1,0 +1,15 @@
+export const favourites = {
+  addWord: "Add “{{lemma}}” to favourites",
+  removeWord: "Remove “{{lemma}}” from favourites",
+  remove: "Remove",
+  removed: "“{{lemma}}” removed",
+  undo: "Undo",
+  edit: "Edit",
+  done: "Done",
+  filter: "Filter",
+  empty: "No favourites yet — tap the heart on any word.",
+  noMatches: "No favourites match “{{filter}}”.",
+  saveFailed: "Couldn’t save the change. Free up space on your device and try again.",
+  sessionExpired: "Your session has expired. Sign in again to see your account’s favourites.",
+  signIn: "Sign in",
+};

@@ -1,0 +1,15 @@
+export const favourites = {
+  addWord: "Adicionar “{{lemma}}” às favoritas",
+  removeWord: "Remover “{{lemma}}” das favoritas",
+  remove: "Remover",
+  removed: "“{{lemma}}” removida",
+  undo: "Desfazer",
+  edit: "Editar",
+  done: "Concluir",
+  filter: "Filtrar",
+  empty: "Nenhuma favorita ainda — toque no coração de qualquer palavra.",
+  noMatches: "Nenhuma favorita com “{{filter}}”.",
+  saveFailed: "Não deu para salvar a mudança. Libere espaço no aparelho e tente de novo.",
+  sessionExpired: "Sua sessão expirou. Entre de novo para ver as favoritas da sua conta.",
+  signIn: "Entrar",
+};
