@@ -3,7 +3,8 @@ import { sql } from "kysely";
 import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { deleteEmptyProposedWords } from "../definitions/proposed-words";
-import { lockWords, refreshWords } from "../words/refresh-words";
+import { refreshWords } from "../words/refresh-words";
+import { lockWords } from "../words/word-locks";
 import { runUserTransaction } from "./users";
 
 type DeletionOptions = { publishedDefinitions: "keep" | "delete" };

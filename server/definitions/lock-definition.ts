@@ -1,10 +1,10 @@
 import type { Database } from "../database/connection";
 import { ApiError } from "../http/api-error";
-import { lockWords } from "../words/refresh-words";
+import { lockWords } from "../words/word-locks";
 
 export type LockedDefinition = Awaited<ReturnType<typeof readDefinition>>;
 
-function readDefinition(transaction: Database, definitionId: string) {
+export function readDefinition(transaction: Database, definitionId: string) {
   return transaction
     .selectFrom("definitions")
     .select([
@@ -15,7 +15,6 @@ function readDefinition(transaction: Database, definitionId: string) {
       "class",
       "status",
       "is_visible",
-      "score",
       "flag_count",
       "flagged_at",
       "revision",

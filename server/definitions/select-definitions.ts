@@ -3,7 +3,7 @@ import { jsonObjectFrom } from "kysely/helpers/postgres";
 
 import type { Definition } from "../../contract/definitions";
 import type { Database } from "../database/connection";
-import { DEFINITION_ORDER } from "../words/refresh-words";
+import { DEFINITION_ORDER } from "../words/definition-order";
 import { WORD_SUMMARY_COLUMNS } from "../words/word-summary";
 import { findWordBySpelling } from "./find-word-by-spelling";
 

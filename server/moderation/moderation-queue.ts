@@ -10,7 +10,7 @@ import type {
 import type { Database } from "../database/connection";
 import { mapDefinitionRow, selectDefinitions } from "../definitions/select-definitions";
 import { createPage, decodeCursor, PAGE_QUERY_LIMIT } from "../http/pagination";
-import { DEFINITION_ORDER } from "../words/refresh-words";
+import { DEFINITION_ORDER } from "../words/definition-order";
 
 const MAX_OTHER_DEFINITIONS = 5;
 

@@ -1,19 +1,45 @@
 import { sql, type SqlBool } from "kysely";
 
 import type { Database } from "../database/connection";
-import { DEFINITION_ORDER } from "../words/refresh-words";
+import { parseWordList } from "../portuguese/word-list";
+import { DEFINITION_ORDER } from "../words/definition-order";
 
-// Wikcionário labels many slurs only as pejorative; our own entries label them as offensive.
-const HAS_OFFENSIVE_LABEL = sql<SqlBool>`(
-  best_definition.labels && '{vulgar,offensive}'
-  or (best_definition.labels && '{pejorative}' and best_definition.source <> 'verbete')
+const ACCENTED_LETTERS = "áàâãéêíóôõúç";
+
+/** The gloss of an unlabelled obscenity usually explains it with one of these stems. */
+const EXPLICIT_STEMS = parseWordList(`
+  ânus cópula defec ejacul erótic excremento fezes genita masturb meretri nádega orgasm pênis pornô
+  pornogr prostitu sexo sexua testícul vagina vulva
+`);
+
+// In the "C" collation, lower() converts only ASCII letters.
+const LOWERCASE_TEXT = sql`translate(
+  lower(words.id || ' ' || words.gloss), ${ACCENTED_LETTERS.toUpperCase()}, ${ACCENTED_LETTERS}
 )`;
 
-// Members' definitions have no labels, so the text is checked too.
-const CONTAINS_OFFENSIVE_WORD = sql<SqlBool>`exists (
-  select
-  from unnest(regexp_split_to_array(lower(words.id || ' ' || words.gloss), '[^a-zà-ü]+')) as token
-  join words as offensive_words on offensive_words.id = token and offensive_words.is_offensive
+const CONTAINS_EXPLICIT_STEM = sql`${LOWERCASE_TEXT} ~ ${EXPLICIT_STEMS.join("|")}`;
+
+const CONTAINS_OFFENSIVE_WORD = sql`exists (
+  select from unnest(regexp_split_to_array(${LOWERCASE_TEXT}, '[^a-zà-ü]+')) as token
+  join words as offensive_words
+    on offensive_words.id in (token, rtrim(token, 's')) and offensive_words.is_offensive
+)`;
+
+// Many imported obscenities list a harmless sense first, and many slurs are only labelled
+// pejorative. The referenced word counts because the gloss of a pointer quotes it.
+const HAS_OFFENSIVE_SENSE = sql`exists (
+  select from definitions
+  where word_id in (words.id, best_definition.reference_word_id)
+    and is_visible and labels && '{vulgar,offensive,pejorative}'
+)`;
+
+// Labels suffice only for our own definitions: members set none, and Wikcionário omits many.
+const HAS_CLEAN_GLOSS = sql<SqlBool>`(
+  not best_definition.labels && '{vulgar,offensive}'
+  and (
+    best_definition.source = 'verbete'
+    or not (${CONTAINS_EXPLICIT_STEM} or ${CONTAINS_OFFENSIVE_WORD} or ${HAS_OFFENSIVE_SENSE})
+  )
 )`;
 
 /**
@@ -35,5 +61,5 @@ export function selectFeaturableWords(database: Database) {
     )
     .where("words.is_published", "=", true)
     .where("words.is_offensive", "=", false)
-    .where((builder) => builder.not(builder.or([HAS_OFFENSIVE_LABEL, CONTAINS_OFFENSIVE_WORD])));
+    .where(HAS_CLEAN_GLOSS);
 }

@@ -1,7 +1,12 @@
+import { getSearchKey } from "../../contract/text";
+
 type Respelling = [pattern: RegExp, replacement: string];
 
 /** Bounds the combinations for a long text in which many rules match. */
 const MAX_VARIANT_COUNT = 16;
+
+/** An acute accent where Brazil writes a circumflex: económico, bebé. */
+const EUROPEAN_ACCENT = /[éó](?:[mn][aeiou]|$)/;
 
 export const EUROPEAN_RESPELLINGS: Respelling[] = [
   [/mp(?=[ct])/g, "n"],
@@ -40,4 +45,22 @@ export function listSpellingVariants(text: string, respellings: Respelling[]): s
     variants = [...new Set([...respelledVariants, ...variants])].slice(0, MAX_VARIANT_COUNT);
   }
   return variants.filter((variant) => variant !== text);
+}
+
+/** Tells whether `variant` is an old or European spelling of `lemma`, or neither (null). */
+export function classifySpellingVariant(
+  variant: string,
+  lemma: string,
+): "old-spelling" | "european-spelling" | null {
+  const variantKey = getSearchKey(variant);
+  const lemmaKey = getSearchKey(lemma);
+  if (variantKey === lemmaKey) {
+    return EUROPEAN_ACCENT.test(variant) ? "european-spelling" : "old-spelling";
+  }
+  if (listSpellingVariants(variantKey, EUROPEAN_RESPELLINGS).includes(lemmaKey)) {
+    return "european-spelling";
+  }
+  return listSpellingVariants(variantKey, OLD_RESPELLINGS).includes(lemmaKey)
+    ? "old-spelling"
+    : null;
 }

@@ -2,7 +2,8 @@ import type { Insertable, Updateable } from "kysely";
 import times from "lodash/times";
 
 import type { Database, Tables } from "../../server/database/connection";
-import { refreshWordSummaries, refreshWords } from "../../server/words/refresh-words";
+import { refreshWordSummaries } from "../../server/words/refresh-summaries";
+import { refreshWords } from "../../server/words/refresh-words";
 
 const CREATION_TIME = new Date("2027-01-01T12:00:00Z");
 

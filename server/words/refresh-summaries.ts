@@ -1,0 +1,69 @@
+import { sql } from "kysely";
+
+import type { Database } from "../database/connection";
+import { DEFINITION_ORDER } from "./definition-order";
+import { selectAffectedWordIds } from "./word-locks";
+
+export const MAX_GLOSS_LENGTH = 160;
+
+/** A definition that only points to another word, "O mesmo que bolor.", gives way to its meaning. */
+const GLOSS_TEXT = sql`
+  case
+    when referenced.text is null then coalesce(best.text, '')
+    when best.text like 'Feminino %' then 'Feminino de ' || best.reference_word_id || '. ' || referenced.text
+    else referenced.text
+  end
+`;
+
+/** Recomputes the columns of `words` that summarize visible definitions. Returns the changed ids. */
+export async function refreshWordSummaries(
+  transaction: Database,
+  wordIds: string[],
+  now: Date,
+): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    with summaries as materialized (
+      select
+        words.id,
+        best.id is not null as is_published,
+        case
+          when length(gloss.text) > ${MAX_GLOSS_LENGTH}
+            then regexp_replace(left(gloss.text, ${MAX_GLOSS_LENGTH}), '[,;:]? [^ ]*$', '') || '…'
+          else gloss.text
+        end as gloss,
+        coalesce(best.class, words.class) as class,
+        best.gender,
+        coalesce(best.is_slang, false) as is_slang,
+        array(
+          select class from definitions where word_id = words.id and is_visible
+          group by class order by class <> best.class, min(created_at), min(position)
+        ) as classes
+      from words
+      left join lateral (
+        select * from definitions where word_id = words.id and is_visible
+        order by ${DEFINITION_ORDER} limit 1
+      ) as best on true
+      left join lateral (
+        select text from definitions
+        where word_id = best.reference_word_id and is_visible and reference_word_id is null
+        order by class <> best.class, ${DEFINITION_ORDER} limit 1
+      ) as referenced on true
+      cross join lateral (select ${GLOSS_TEXT} as text) as gloss
+      where words.id in (${selectAffectedWordIds(wordIds)})
+    )
+    update words set
+      is_published = summaries.is_published,
+      gloss = summaries.gloss,
+      class = summaries.class,
+      gender = summaries.gender,
+      is_slang = summaries.is_slang,
+      classes = summaries.classes,
+      created_at = coalesce(words.created_at, case when summaries.is_published then ${now}::timestamptz end)
+    from summaries
+    where words.id = summaries.id
+      and (words.id, words.is_published, words.gloss, words.class, words.gender, words.is_slang, words.classes)
+        is distinct from row(summaries.*)
+    returning words.id
+  `.execute(transaction);
+  return rows.map((row) => row.id);
+}
