@@ -4,7 +4,7 @@ import { WIDGET_METRICS } from "./metrics";
 
 /** Source Serif's own line height, which both systems use in widgets. */
 export const LINE_HEIGHT_RATIO = 1.371;
-const MEDIUM_MIN_WIDTH = 250;
+const MEDIUM_MIN_WIDTH = 230;
 const MAX_FONT_SCALE = 1.3;
 
 const { padding, inlineGap, iconSize, classFontSize } = WIDGET_METRICS;

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "../../hooks/useServices";
+import type { PushGateway } from "../../services/push/push-gateway";
 import { useReminderStore } from "../../stores/reminder-store";
 import { useSettingsStore } from "../../stores/settings-store";
 import { Footnote } from "../card/Footnote";
@@ -11,7 +12,7 @@ import { PermissionHint } from "./PermissionHint";
 import { ReminderSwitch } from "./ReminderSwitch";
 import { TimePicker } from "./TimePicker";
 
-function ReminderControls() {
+function ReminderControls({ pushGateway }: { pushGateway: PushGateway }) {
   const { t } = useTranslation("reminder");
   const { notifyDaily, notifyTime } = useSettingsStore();
   const isPermissionDenied = useReminderStore((state) => state.isPermissionDenied);
@@ -19,7 +20,7 @@ function ReminderControls() {
     <>
       <RowGroup>
         <SettingsRow icon="bell" label={t("dailyWord")}>
-          <ReminderSwitch />
+          <ReminderSwitch pushGateway={pushGateway} />
         </SettingsRow>
         {notifyDaily && (
           <SettingsRow icon="clock" label={t("time")}>
@@ -44,7 +45,7 @@ export function ReminderSection() {
     <>
       <SectionHeader title={t("title")} />
       {pushGateway ? (
-        <ReminderControls />
+        <ReminderControls pushGateway={pushGateway} />
       ) : (
         <RowGroup>
           <SettingsRow icon="bell" label={t("phoneOnly")} />
