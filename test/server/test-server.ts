@@ -2,7 +2,7 @@ import type { InjectOptions } from "fastify";
 
 import { buildApp } from "../../server/app";
 import type { AppSettings, Mail } from "../../server/context";
-import { insertUser } from "./insert-user";
+import { insertUser } from "../../dev/server/insert-user";
 import { createTestDatabase } from "./test-database";
 
 export const TEST_SETTINGS: AppSettings = {

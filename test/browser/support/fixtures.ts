@@ -3,7 +3,7 @@ import { expect, test as base, type Page } from "@playwright/test";
 
 import type { Session } from "../../../contract/accounts";
 import { createDatabase, createPool, type Database } from "../../../server/database/connection";
-import { insertUser } from "../../server/insert-user";
+import { insertUser } from "../../../dev/server/insert-user";
 import { DATABASE_URL } from "./environment";
 
 export { expect };
