@@ -1,7 +1,6 @@
-import { router } from "expo-router";
-
 import { i18n } from "../locales/i18n";
 import { getErrorMessage } from "../services/api-errors";
+import { openSignIn } from "../services/navigation";
 import { useConnectionStore } from "./connection-store";
 import { isSessionExpiredError } from "./request-api";
 import { useSessionStore } from "./session-store";
@@ -15,7 +14,7 @@ export function runAsMember(action: () => void): void {
     action();
   } else {
     useSessionStore.setState({ pendingAction: action });
-    router.navigate("/sign-in");
+    openSignIn();
   }
 }
 
@@ -24,5 +23,22 @@ export function handleWriteError(error: unknown, retry: () => void): void {
   showToast(getErrorMessage(error));
   if (isSessionExpiredError(error)) {
     runAsMember(retry);
+  }
+}
+
+/** Called when the sign-in screen closes: runs the pending action for a member, or else drops it. */
+export function finishSignIn(): void {
+  const { session, pendingAction } = useSessionStore.getState();
+  useSessionStore.setState({ pendingAction: null });
+  if (session) {
+    showToast(i18n.t("signIn:signedInAs", { name: session.user.displayName }));
+    pendingAction?.();
+  }
+}
+
+/** Offers sign-in in a toast if `error` is an expired session. For requests that must not be retried. */
+export function reportExpiredSession(error: Error): void {
+  if (isSessionExpiredError(error)) {
+    showToast(getErrorMessage(error), { label: i18n.t("signIn:title"), onPress: openSignIn });
   }
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING } from "../../constants/layout";
@@ -10,6 +11,8 @@ type ChipProps = Omit<TouchableProps, "children"> & {
   isSelected?: boolean;
   /** The colour behind the chip. */
   surface?: "card" | "page";
+  /** Marks that follow the label. */
+  children?: ReactNode;
 };
 
 /** A 36-point pill inside a 44-point target, so wrapped rows of chips need no row gap. */
@@ -17,6 +20,7 @@ export function Chip({
   label,
   isSelected = false,
   surface = "card",
+  children,
   style,
   ...touchableProps
 }: ChipProps) {
@@ -27,7 +31,10 @@ export function Chip({
       <View
         style={[styles.pill, { backgroundColor: isSelected ? colors.accent : unselectedColor }]}
       >
-        <AppText color={isSelected ? "onAccent" : "ink"}>{label}</AppText>
+        <AppText color={isSelected ? "onAccent" : "ink"} style={styles.label}>
+          {label}
+        </AppText>
+        {children}
       </View>
     </Touchable>
   );
@@ -35,5 +42,14 @@ export function Chip({
 
 const styles = StyleSheet.create({
   target: { maxWidth: "100%", paddingVertical: SPACING.tiny, borderRadius: RADIUS.pill },
-  pill: { alignItems: "center", paddingHorizontal: 14, paddingVertical: 6, borderRadius: 18 },
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: 6,
+    borderRadius: 18,
+  },
+  label: { flexShrink: 1 },
 });

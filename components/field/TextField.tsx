@@ -1,12 +1,24 @@
 import { useState, type ComponentPropsWithRef } from "react";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, TextInput } from "react-native";
 
 import { CARD_PADDING, RADIUS, SPACING } from "../../constants/layout";
 import { TYPOGRAPHY } from "../../constants/typography";
 import { cleanText } from "../../contract/text";
 import { useColors } from "../../hooks/useColors";
 import { AppText } from "../text/AppText";
-import { FieldError } from "./FieldError";
+import { Field } from "./Field";
+
+// Fits between the header and the keyboard of a small phone. Longer text scrolls inside the input.
+const MAX_MULTILINE_HEIGHT = 190;
+
+function CharacterCounter({ text, limit }: { text: string; limit: number }) {
+  const characterCount = cleanText(text).length;
+  return (
+    <AppText variant="note" color={characterCount > limit ? "negative" : "muted"}>
+      {characterCount}/{limit}
+    </AppText>
+  );
+}
 
 type TextFieldProps = Omit<ComponentPropsWithRef<typeof TextInput>, "onFocus" | "onBlur"> & {
   label: string;
@@ -28,25 +40,17 @@ export function TextField({
 }: TextFieldProps) {
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = cleanText(inputProps.value).length;
   const validBorderColor = isFocused ? colors.accent : colors.hairline;
   const inputColors = {
     color: colors.ink,
     backgroundColor: surface === "page" ? colors.card : colors.page,
     borderColor: error === undefined ? validBorderColor : colors.negative,
   };
+  const counter = characterLimit !== undefined && (
+    <CharacterCounter text={inputProps.value} limit={characterLimit} />
+  );
   return (
-    <View style={styles.field}>
-      <View style={styles.caption}>
-        <AppText variant="section" color="muted" style={styles.label}>
-          {label}
-        </AppText>
-        {characterLimit !== undefined && (
-          <AppText variant="note" color={characterCount > characterLimit ? "negative" : "muted"}>
-            {characterCount}/{characterLimit}
-          </AppText>
-        )}
-      </View>
+    <Field label={label} counter={counter} error={error}>
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}
@@ -57,26 +61,13 @@ export function TextField({
         onBlur={() => setIsFocused(false)}
         style={[styles.input, inputProps.multiline && styles.multilineInput, inputColors, style]}
       />
-      {error !== undefined && (
-        <View style={styles.error}>
-          <FieldError message={error} />
-        </View>
-      )}
-    </View>
+    </Field>
   );
 }
 
 const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY.definition;
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  caption: {
-    flexDirection: "row",
-    alignItems: "flex-end",
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.tiny,
-  },
-  label: { flex: 1 },
   input: {
     fontFamily,
     fontSize,
@@ -89,6 +80,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   // A line height would misalign the text of a single-line input on iOS.
-  multilineInput: { lineHeight, textAlignVertical: "top" },
-  error: { paddingHorizontal: SPACING.tiny },
+  multilineInput: { lineHeight, maxHeight: MAX_MULTILINE_HEIGHT, textAlignVertical: "top" },
 });

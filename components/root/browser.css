@@ -13,3 +13,8 @@ html {
   outline: 2px solid light-dark(#9a4f36, #db9672);
   outline-offset: 1px;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

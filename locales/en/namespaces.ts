@@ -5,6 +5,7 @@ export { contributions } from "./contributions";
 export { definitionForm } from "./definition-form";
 export { favourites } from "./favourites";
 export { grammar } from "./grammar";
+export { home } from "./home";
 export { moderation } from "./moderation";
 export { morphology } from "./morphology";
 export { reminder } from "./reminder";

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+
+import { Screen } from "../components/screen/Screen";
+import { ScreenHeader } from "../components/screen/ScreenHeader";
+import { ScreenScrollView } from "../components/screen/ScreenScrollView";
+import { SignInFlow } from "../components/sign-in/SignInFlow";
+
+export default function SignInRoute() {
+  const { t } = useTranslation("signIn");
+  return (
+    <Screen documentTitle={t("title")}>
+      <ScreenHeader hasBackButton title={t("title")} />
+      <ScreenScrollView>
+        <SignInFlow />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+export const moderation = {
+  title: "Moderation",
+  queueLabel: "Queue",
+  queues: { pending: "Pending", flagged: "Flagged" },
+  queueSize: "{{count}} waiting",
+  empty: {
+    title: "All caught up",
+    pending: "Newly submitted definitions will appear here.",
+    flagged: "Flagged definitions will appear here.",
+  },
+  newWord: "new word",
+  sources: {
+    verbete: "written by AI",
+    wikcionario: "from Wikcionário",
+    member: "by a former member",
+  },
+  authorRecord: "author with {{published}}, {{rejected}}",
+  publishedCount_zero: "{{count}} published",
+  publishedCount_one: "{{count}} published",
+  publishedCount_other: "{{count}} published",
+  rejectedCount_zero: "{{count}} rejected",
+  rejectedCount_one: "{{count}} rejected",
+  rejectedCount_other: "{{count}} rejected",
+  otherDefinitions: "Other definitions",
+  actions: { hide: "Hide", reject: "Reject", publish: "Publish" },
+  done: {
+    hide: "Definition of “{{lemma}}” hidden.",
+    reject: "Definition of “{{lemma}}” rejected.",
+    publish: "Definition of “{{lemma}}” published.",
+  },
+  spelling: {
+    title: "Correct the spelling",
+    message:
+      "The correction applies when you publish. If the word already exists, the definition joins it.",
+    label: "Correct spelling",
+    length: "The word must have {{min}} to {{max}} characters.",
+    confirm: "Use this spelling",
+    corrected: "Spelling corrected from “{{lemma}}”",
+  },
+};
