@@ -1,0 +1,28 @@
+import { createHash } from "node:crypto";
+
+import { Kysely, PostgresDialect, type PostgresPoolClient } from "kysely";
+import type { Pool } from "pg";
+
+import type { Database, Tables } from "./connection";
+
+/**
+ * Returns a database on `pool` that sends every query as a named prepared statement. A connection
+ * keeps each distinct SQL text until it closes, so use it only for a fixed set of queries.
+ */
+export function createPreparedDatabase(pool: Pool): Database {
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    function query(text: string, values: unknown[]) {
+      const name = createHash("sha256").update(text).digest("base64url");
+      return client.query({ name, text, values });
+    }
+    // The assertion omits the cursor overload, which Kysely calls only to stream results.
+    return {
+      query: query as unknown as PostgresPoolClient["query"],
+      release: () => client.release(),
+    };
+  }
+
+  const dialect = new PostgresDialect({ pool: { connect, end: () => pool.end() } });
+  return new Kysely<Tables>({ dialect });
+}
