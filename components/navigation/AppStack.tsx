@@ -5,12 +5,14 @@ import { StyleSheet, useColorScheme, View } from "react-native";
 
 import { MAX_CONTENT_WIDTH } from "../../constants/layout";
 import { useColors } from "../../hooks/useColors";
+import { useReminderTaps } from "../../hooks/useReminderTaps";
 import { ToastHost } from "../feedback/ToastHost";
 
 export function AppStack() {
   const colors = useColors();
   const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  useReminderTaps();
   return (
     <ThemeProvider value={theme}>
       <StatusBar style="auto" />
