@@ -14,3 +14,10 @@ export function useIsFavourite(wordId: string): boolean {
   const userId = useCurrentUserId();
   return useFavouritesStore(() => findRecord(userId, wordId)?.isFavourite ?? false);
 }
+
+/** Returns true while signed out if the device holds the favourites of an expired session. */
+export function useHasHiddenFavourites(): boolean {
+  const userId = useCurrentUserId();
+  const records = useFavouritesStore((state) => state.records);
+  return userId === null && [...records.values()].some((record) => record.syncState === "synced");
+}

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from "@tanstack/react-query";
+import findLast from "lodash/findLast";
 
 import { picksSchema, type Picks } from "../contract/picks";
 import { readCacheEntry } from "../stores/cache-store";
@@ -12,4 +13,11 @@ export function usePicks(): UseQueryResult<Picks> {
   return useCachedQuery({ queryKey, queryFn: () => requestApi("getPicks", {}) }, () =>
     readCacheEntry(queryKey, picksSchema),
   );
+}
+
+export type CurrentPicks = Omit<Picks, "upcoming">;
+
+/** Returns the picks scheduled for `date`, or the closest ones if the schedule does not cover it. */
+export function selectCurrentPicks(picks: Picks, date: string): CurrentPicks {
+  return { ...picks, ...findLast(picks.upcoming, (scheduled) => scheduled.date <= date) };
 }

@@ -6,3 +6,7 @@ export function useRecentWords(): { words: WordSummary[]; clear: () => void } {
   const words = useHistoryStore((state) => state.recentWords);
   return { words, clear: clearRecentWords };
 }
+
+export function useIsRecentWord(wordId: string): boolean {
+  return useHistoryStore((state) => state.recentWords.some(({ id }) => id === wordId));
+}

@@ -1,4 +1,4 @@
-import { useQueryClient, type UseQueryResult } from "@tanstack/react-query";
+import { keepPreviousData, useQueryClient, type UseQueryResult } from "@tanstack/react-query";
 
 import type { WordEntry } from "../contract/words";
 import type { RequestApi } from "../stores/request-api";
@@ -19,8 +19,10 @@ export function getWordQueryOptions(requestApi: RequestApi, wordId: string, user
 export function useWord(wordId: string): UseQueryResult<WordEntry> {
   const { requestApi } = useServices();
   const userId = useCurrentUserId();
-  return useCachedQuery(getWordQueryOptions(requestApi, wordId, userId), () =>
-    readCachedWord(wordId),
+  return useCachedQuery(
+    // The placeholder keeps the entry mounted while a sign-in changes `userId`.
+    { ...getWordQueryOptions(requestApi, wordId, userId), placeholderData: keepPreviousData },
+    () => readCachedWord(wordId),
   );
 }
 

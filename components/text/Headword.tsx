@@ -8,7 +8,14 @@ const MIN_FONT_SIZE = 15;
 
 type HeadwordProps = Omit<AppTextProps, "children"> & { lemma: string; availableWidth: number };
 
-/** Shrinks `lemma` until its longest word fits one line and all of it fits about two. */
+/** Returns the size at which the longest word of `lemma` fits one line and all of it about two. */
+export function getFittingFontSize(lemma: string, availableWidth: number): number {
+  const wordLengths = lemma.split(/[ -]/).map((word) => word.length);
+  const lettersPerLine = Math.max(...wordLengths, lemma.length / 2);
+  return availableWidth / (lettersPerLine * LETTER_WIDTH_RATIO);
+}
+
+/** Shrinks `lemma` to fit `availableWidth`. */
 export function Headword({
   lemma,
   availableWidth,
@@ -17,9 +24,7 @@ export function Headword({
   ...textProps
 }: HeadwordProps) {
   const { fontScale } = useWindowDimensions();
-  const wordLengths = lemma.split(/[ -]/).map((word) => word.length);
-  const lettersPerLine = Math.max(...wordLengths, lemma.length / 2);
-  const fittingSize = availableWidth / (lettersPerLine * LETTER_WIDTH_RATIO);
+  const fittingSize = getFittingFontSize(lemma, availableWidth);
   const fontSize = clamp(fittingSize, MIN_FONT_SIZE, TYPOGRAPHY[variant].fontSize * fontScale);
   return (
     <AppText

@@ -1,0 +1,69 @@
+import { LegendList } from "@legendapp/list/react-native";
+import memoize from "lodash/memoize";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import { CARD_GAP, SPACING } from "../../constants/layout";
+import { SEARCH_LENGTH } from "../../contract/limits";
+import { getSearchKey } from "../../contract/text";
+import { useScrollContentStyle } from "../../hooks/useScrollContentStyle";
+import type { FavouriteRecord } from "../../stores/favourite-records";
+import { EmptyState } from "../feedback/EmptyState";
+import { SearchField } from "../field/SearchField";
+import { getWordRowHeight } from "../word-list/WordRow";
+import { FavouriteRow } from "./FavouriteRow";
+
+// Every keystroke compares all lemmas, and Unicode normalization is a native call on Hermes.
+const getLemmaSearchKey = memoize(getSearchKey);
+
+type FavouriteListProps = { favourites: FavouriteRecord[]; isEditing: boolean };
+
+export function FavouriteList({ favourites, isEditing }: FavouriteListProps) {
+  const { t } = useTranslation("favourites");
+  const { paddingBottom } = useScrollContentStyle();
+  const rowHeight = getWordRowHeight(useWindowDimensions().fontScale);
+  const [filter, setFilter] = useState("");
+  const filterKey = getSearchKey(filter);
+  const matches = favourites.filter(({ word }) =>
+    getLemmaSearchKey(word.lemma).includes(filterKey),
+  );
+  return (
+    <>
+      <View style={styles.filter}>
+        <SearchField
+          variant="definition"
+          label={t("filter")}
+          maxLength={SEARCH_LENGTH.max}
+          value={filter}
+          onChangeText={setFilter}
+        />
+      </View>
+      <LegendList
+        recycleItems
+        data={matches}
+        extraData={`${rowHeight} ${isEditing}`}
+        keyExtractor={({ word }) => word.id}
+        getFixedItemSize={() => rowHeight + CARD_GAP}
+        renderItem={({ item }) => (
+          <View style={styles.item}>
+            <FavouriteRow favourite={item} height={rowHeight} isEditing={isEditing} />
+          </View>
+        )}
+        ListEmptyComponent={
+          <EmptyState icon="search" message={t("noMatches", { filter: filter.trim() })} />
+        }
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        style={styles.list}
+        contentContainerStyle={{ paddingBottom }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: { paddingHorizontal: SPACING.margin, paddingBottom: CARD_GAP },
+  list: { flex: 1 },
+  item: { paddingBottom: CARD_GAP },
+});
