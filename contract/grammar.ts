@@ -72,6 +72,7 @@ const verbCellSchema = z.object({
   tense: tenseSchema,
   person: personSchema.nullable(),
 });
+export type VerbCell = z.infer<typeof verbCellSchema>;
 
 export const inflectionSchema = verbCellSchema.extend({
   form: z.string(),

@@ -1,4 +1,5 @@
 import type { ErrorBody } from "../contract/errors";
+import type { WordNotFound } from "../contract/words";
 import { i18n } from "../locales/i18n";
 
 /** The API answered with an error. `message` is localized and can be shown as is. */
@@ -23,7 +24,9 @@ export class NetworkError extends Error {
   }
 }
 
-export function isWordNotFoundError(error: unknown): boolean {
+export function isWordNotFoundError(
+  error: unknown,
+): error is ResponseError & { body: WordNotFound } {
   return error instanceof ResponseError && error.body.code === "word_not_found";
 }
 

@@ -1,15 +1,18 @@
+import type { Ref } from "react";
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type Role,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "../../constants/layout";
 
 export type TouchableProps = Omit<PressableProps, "style" | "role"> & {
+  ref?: Ref<View>;
   role: Role;
   style?: StyleProp<ViewStyle>;
 };

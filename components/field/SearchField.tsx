@@ -51,7 +51,7 @@ export function SearchField({ label, variant = "search", ...inputProps }: Search
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, { fontFamily, fontSize, color: colors.ink }]}
+        style={[styles.input, { fontFamily, fontSize, color: colors.ink }, inputProps.style]}
       />
       {inputProps.value !== "" && (
         <IconButton

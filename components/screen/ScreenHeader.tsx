@@ -7,10 +7,21 @@ import { goBack } from "../../services/navigation";
 import { IconButton } from "../button/IconButton";
 import { AppText } from "../text/AppText";
 
-type ScreenHeaderProps = { title?: string; hasBackButton?: boolean; children?: ReactNode };
+type ScreenHeaderProps = {
+  title?: string;
+  /** Takes the position of `title` on a screen whose heading scrolls with its content. */
+  customTitle?: ReactNode;
+  hasBackButton?: boolean;
+  children?: ReactNode;
+};
 
 /** `children` are the trailing controls. */
-export function ScreenHeader({ title, hasBackButton = false, children }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  customTitle,
+  hasBackButton = false,
+  children,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
@@ -23,6 +34,7 @@ export function ScreenHeader({ title, hasBackButton = false, children }: ScreenH
             {title}
           </AppText>
         )}
+        {customTitle}
       </View>
       {children}
     </View>

@@ -2,8 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
 import { TYPOGRAPHY } from "../../constants/typography";
-import type { WordSummary } from "../../contract/word-summary";
-import { openWord } from "../../services/navigation";
+import { useWordNavigation, type WordTarget } from "../../hooks/useWordNavigation";
 import { Touchable, type TouchableProps } from "../button/Touchable";
 import { AppText, PORTUGUESE_LANGUAGE_PROPS } from "../text/AppText";
 import { WordTitle } from "./WordTitle";
@@ -17,22 +16,31 @@ export function getWordRowHeight(fontScale: number): number {
 }
 
 type WordRowProps = Omit<TouchableProps, "role" | "children"> & {
-  word: WordSummary;
+  word: WordTarget;
   badge?: string;
+  /** A suffix of the lemma to draw in the accent colour. */
+  tintedEnding?: string;
   /** Replaces the one-line gloss. */
   children?: ReactNode;
 };
 
-export function WordRow({ word, badge, children, style, ...touchableProps }: WordRowProps) {
+export function WordRow({
+  word,
+  badge,
+  tintedEnding,
+  children,
+  style,
+  ...touchableProps
+}: WordRowProps) {
+  const { getLinkProps } = useWordNavigation();
   return (
     <Touchable
-      role="link"
-      onPress={() => openWord(word.id)}
+      {...getLinkProps(word)}
       {...PORTUGUESE_LANGUAGE_PROPS}
       {...touchableProps}
       style={[styles.row, style]}
     >
-      <WordTitle word={word} badge={badge} />
+      <WordTitle word={word} badge={badge} tintedEnding={tintedEnding} />
       {children ?? (
         <AppText variant="gloss" color="muted" numberOfLines={1}>
           {word.gloss}

@@ -7,13 +7,21 @@ import { abbreviateClass } from "../../locales/abbreviate-class";
 import { Badge } from "../card/Badge";
 import { AppText } from "../text/AppText";
 
+type WordTitleProps = { word: WordSummary; badge?: string; tintedEnding?: string };
+
 /** One line with the lemma, its abbreviated class and a badge. `badge` replaces the slang badge. */
-export function WordTitle({ word, badge }: { word: WordSummary; badge?: string }) {
+export function WordTitle({ word, badge, tintedEnding = "" }: WordTitleProps) {
   const { t } = useTranslation("grammar");
+  const endingStart = word.lemma.length - tintedEnding.length;
   return (
     <View style={styles.row}>
       <AppText isPortuguese variant="rowTitle" numberOfLines={1} style={styles.lemma}>
-        {word.lemma}
+        {word.lemma.slice(0, endingStart)}
+        {tintedEnding !== "" && (
+          <AppText variant="rowTitle" color="accent">
+            {word.lemma.slice(endingStart)}
+          </AppText>
+        )}
       </AppText>
       <AppText variant="note" font="italic" color="muted" style={styles.wordClass}>
         {abbreviateClass(t, word)}

@@ -9,6 +9,7 @@ import { useReminderStore } from "../../stores/reminder-store";
 import { useSessionStore } from "../../stores/session-store";
 import { useSettingsStore } from "../../stores/settings-store";
 import { useToastStore } from "../../stores/toast-store";
+import { useVoteStore } from "../../stores/vote-store";
 import { device } from "./device";
 
 const STORES: any[] = [
@@ -20,6 +21,7 @@ const STORES: any[] = [
   useSessionStore,
   useSettingsStore,
   useToastStore,
+  useVoteStore,
 ];
 
 /** Discards what the app holds in memory and keeps what it stored, as killing the process does. */

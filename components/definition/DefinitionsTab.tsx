@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import type { WordEntry } from "../../contract/words";
+import { Card } from "../card/Card";
+import { SectionHeader } from "../card/SectionHeader";
+import { AppText } from "../text/AppText";
+import { AddDefinitionButton } from "./AddDefinitionButton";
+import { DefinitionList } from "./DefinitionList";
+import { SentenceList } from "./SentenceList";
+import { SourceList } from "./SourceList";
+
+export function DefinitionsTab({ entry }: { entry: WordEntry }) {
+  const { t } = useTranslation("word");
+  return (
+    <>
+      <DefinitionList entry={entry} />
+      <AddDefinitionButton wordId={entry.id} />
+      {entry.sentences.length > 0 && (
+        <SentenceList sentences={entry.sentences} exampleForms={entry.exampleForms} />
+      )}
+      {entry.etymology !== null && (
+        <>
+          <SectionHeader title={t("etymology")} />
+          <Card>
+            <AppText isPortuguese>{entry.etymology}</AppText>
+          </Card>
+        </>
+      )}
+      <SourceList entry={entry} />
+    </>
+  );
+}

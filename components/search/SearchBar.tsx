@@ -1,0 +1,63 @@
+import { useNavigation } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { CARD_GAP, SPACING } from "../../constants/layout";
+import { DESCRIPTION_LENGTH, SEARCH_LENGTH } from "../../contract/limits";
+import { cleanText } from "../../contract/text";
+import { useOpenBestMatch } from "../../hooks/useWordSearch";
+import { SearchField } from "../field/SearchField";
+import { SegmentedControl } from "../field/SegmentedControl";
+
+const SEARCH_MODES = ["word", "reverse"] as const;
+export type SearchMode = (typeof SEARCH_MODES)[number];
+
+export const MAX_QUERY_LENGTHS = { word: SEARCH_LENGTH.max, reverse: DESCRIPTION_LENGTH.max };
+
+type SearchBarProps = {
+  text: string;
+  mode: SearchMode;
+  onChangeText: (text: string) => void;
+  onChangeMode: (mode: SearchMode) => void;
+};
+
+export function SearchBar({ text, mode, onChangeText, onChangeMode }: SearchBarProps) {
+  const { t } = useTranslation("search");
+  const navigation = useNavigation();
+  const openBestMatch = useOpenBestMatch();
+
+  function submitQuery() {
+    const query = cleanText(text);
+    if (mode === "word" && query.length >= SEARCH_LENGTH.min) {
+      void openBestMatch(query);
+    }
+  }
+
+  return (
+    <View style={styles.bar}>
+      <SearchField
+        label={t(`fieldLabels.${mode}`)}
+        variant={mode === "word" ? "search" : "definition"}
+        // Native tabs mount this screen at launch, behind Home.
+        autoFocus={navigation.isFocused()}
+        maxLength={MAX_QUERY_LENGTHS[mode]}
+        value={text}
+        onChangeText={onChangeText}
+        onSubmitEditing={submitQuery}
+        style={styles.input}
+      />
+      <SegmentedControl
+        label={t("modeLabel")}
+        options={SEARCH_MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
+        value={mode}
+        onChange={onChangeMode}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: CARD_GAP, paddingHorizontal: SPACING.margin, paddingBottom: CARD_GAP },
+  // The modes differ in font size, and the toggle must not move between them.
+  input: { minHeight: 60 },
+});

@@ -1,0 +1,72 @@
+import partition from "lodash/partition";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { Suggestion } from "../../contract/search";
+import { useSuggestions } from "../../hooks/useWordSearch";
+import { openWord } from "../../services/navigation";
+import { useConnectionStore } from "../../stores/connection-store";
+import { TextButton } from "../button/TextButton";
+import { AddDefinitionButton } from "../definition/AddDefinitionButton";
+import { EmptyState } from "../feedback/EmptyState";
+import { ErrorState } from "../feedback/ErrorState";
+import { WordListSkeleton } from "../word-list/WordListSkeleton";
+import { WordSection } from "../word-list/WordSection";
+import { CachedMatches } from "./CachedMatches";
+
+const SKELETON_ROW_COUNT = 4;
+
+function SuggestionList({ query, words }: { query: string; words: Suggestion[] }) {
+  const { t } = useTranslation("search");
+  const [corrections, matches] = partition(words, ({ match }) => match === "correction");
+  const isQueryKnown = words.some(({ match }) => match === "exact" || match === "form");
+  return (
+    <>
+      <WordSection words={matches} />
+      <WordSection title={t("word.corrections")} words={corrections} />
+      {!isQueryKnown && (
+        <TextButton
+          variant="gloss"
+          label={t("word.openQuery", { query })}
+          onPress={() => openWord(query)}
+          style={styles.openQuery}
+        />
+      )}
+    </>
+  );
+}
+
+type SuggestionResultsProps = { query: string; onSearchByMeaning: () => void };
+
+export function SuggestionResults({ query, onSearchByMeaning }: SuggestionResultsProps) {
+  const { t } = useTranslation("search");
+  const isOffline = useConnectionStore((state) => state.isOffline);
+  const { data, error, refetch } = useSuggestions(query);
+  if (isOffline) {
+    return <CachedMatches query={query} />;
+  }
+  if (!data) {
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <WordListSkeleton rowCount={SKELETON_ROW_COUNT} />
+    );
+  }
+  if (data.words.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t("word.noResultsTitle")}
+        message={t("word.noResultsMessage")}
+      >
+        <AddDefinitionButton wordId={query} />
+        <TextButton label={t("word.searchByMeaning")} onPress={onSearchByMeaning} />
+      </EmptyState>
+    );
+  }
+  return <SuggestionList query={data.query} words={data.words} />;
+}
+
+const styles = StyleSheet.create({
+  openQuery: { alignSelf: "center", maxWidth: "100%" },
+});

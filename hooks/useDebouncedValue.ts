@@ -1,0 +1,13 @@
+import debounce from "lodash/debounce";
+import { useEffect, useState } from "react";
+
+/** Returns `value` once it has been unchanged for `delayMs`. */
+export function useDebouncedValue(value: string, delayMs: number): string {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  const [scheduleUpdate] = useState(() => debounce(setDebouncedValue, delayMs));
+  useEffect(() => {
+    scheduleUpdate(value);
+    return () => scheduleUpdate.cancel();
+  }, [scheduleUpdate, value]);
+  return debouncedValue;
+}

@@ -1,0 +1,60 @@
+import { keepPreviousData, queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
+
+import { openWord } from "../services/navigation";
+import type { RequestApi } from "../stores/request-api";
+import { useDebouncedValue } from "./useDebouncedValue";
+import { useServices } from "./useServices";
+import { useWordNavigation } from "./useWordNavigation";
+
+export const SUGGESTION_DEBOUNCE_MS = 60;
+
+function getSuggestionOptions(requestApi: RequestApi, query: string) {
+  return queryOptions({
+    queryKey: ["suggestions", query],
+    queryFn: async () => {
+      const { words } = await requestApi("suggestWords", { querystring: { q: query } });
+      return { query, words };
+    },
+  });
+}
+
+/** While a query loads, `data` keeps the previous result, and `data.query` names its query. */
+export function useSuggestions(query: string) {
+  const { requestApi } = useServices();
+  const debouncedQuery = useDebouncedValue(query, SUGGESTION_DEBOUNCE_MS);
+  return useQuery({
+    ...getSuggestionOptions(requestApi, debouncedQuery),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Returns a function that opens the best match of a query, or the query itself if it has none. */
+export function useOpenBestMatch() {
+  const { requestApi } = useServices();
+  const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const { navigateToWord } = useWordNavigation();
+
+  async function findBestMatch(query: string) {
+    try {
+      const { words } = await queryClient.fetchQuery(getSuggestionOptions(requestApi, query));
+      // A correction is only a guess; the not-found screen offers it beside "Add definition".
+      return words.find(({ match }) => match !== "correction");
+    } catch {
+      return undefined;
+    }
+  }
+
+  return async function openBestMatch(query: string) {
+    const bestMatch = await findBestMatch(query);
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (bestMatch) {
+      navigateToWord(bestMatch);
+    } else {
+      openWord(query);
+    }
+  };
+}
