@@ -27,6 +27,7 @@ import { createResponseCache } from "./http/response-cache";
 import { registerModerationRoutes } from "./moderation/routes";
 import { registerPickMaintenance } from "./picks/pick-maintenance";
 import { registerPickRoutes } from "./picks/routes";
+import { registerSearchRoutes } from "./search/routes";
 import { DICTIONARY_CHANNEL } from "./words/refresh-words";
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -67,6 +68,7 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
   registerFavouriteRoutes(api, context);
   registerPickRoutes(api, context);
   registerPickMaintenance(api, context);
+  registerSearchRoutes(api, context);
 
   api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () =>
     api.swagger(),

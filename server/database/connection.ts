@@ -4,8 +4,9 @@ import { Pool } from "pg";
 import type { CommunityTables } from "./tables/community";
 import type { DictionaryTables } from "./tables/dictionary";
 import type { PickTables } from "./tables/picks";
+import type { SearchTables } from "./tables/search";
 
-export type Tables = DictionaryTables & CommunityTables & PickTables;
+export type Tables = DictionaryTables & CommunityTables & PickTables & SearchTables;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;

@@ -5,12 +5,14 @@ import type { Database } from "./connection";
 import { dictionaryMigration } from "./migrations/001-dictionary";
 import { communityMigration } from "./migrations/002-community";
 import { picksMigration } from "./migrations/003-picks";
+import { searchMigration } from "./migrations/004-search";
 
 /** A released migration is never edited: a schema change appends a new one. */
 const STATEMENTS_BY_NAME = {
   "001-dictionary": dictionaryMigration,
   "002-community": communityMigration,
   "003-picks": picksMigration,
+  "004-search": searchMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */
