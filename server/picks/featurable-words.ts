@@ -8,8 +8,8 @@ const ACCENTED_LETTERS = "áàâãéêíóôõúç";
 
 /** The gloss of an unlabelled obscenity usually explains it with one of these stems. */
 const EXPLICIT_STEMS = parseWordList(`
-  ânus cópula defec ejacul erótic excremento fezes genita masturb meretri nádega orgasm pênis pornô
-  pornogr prostitu sexo sexua testícul vagina vulva
+  ânus cópula defeca ejacul erótic excremento fezes genita masturb meretri nádega orgasm pênis
+  pornô pornogr prostitu sexo sexua testícul vagina vulva
 `);
 
 // In the "C" collation, lower() converts only ASCII letters.
@@ -19,6 +19,7 @@ const LOWERCASE_TEXT = sql`translate(
 
 const CONTAINS_EXPLICIT_STEM = sql`${LOWERCASE_TEXT} ~ ${EXPLICIT_STEMS.join("|")}`;
 
+// Trimming the final 's' matches regular plurals.
 const CONTAINS_OFFENSIVE_WORD = sql`exists (
   select from unnest(regexp_split_to_array(${LOWERCASE_TEXT}, '[^a-zà-ü]+')) as token
   join words as offensive_words

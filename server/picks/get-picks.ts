@@ -3,7 +3,6 @@ import type { PickedWord, Picks } from "../../contract/picks";
 import type { Database } from "../database/connection";
 import type { PickKind } from "../database/tables/picks";
 import { ApiError } from "../http/api-error";
-import { splitSyllables } from "../portuguese/syllables";
 import { findCurrentPick } from "./daily-picks";
 import { listUpcomingDates } from "./pick-schedule";
 import { refreshPicks } from "./refresh-picks";
@@ -18,7 +17,7 @@ export async function getPicks(database: Database, now: Date): Promise<Picks> {
     if (!pick) {
       throw new ApiError("service_unavailable");
     }
-    return { ...pick.word, syllables: splitSyllables(pick.word.lemma) };
+    return pick.word;
   }
 
   function getScheduledWords(date: string) {

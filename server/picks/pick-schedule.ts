@@ -40,7 +40,7 @@ export function listEmptySlots(picks: DailyPick[], now: Date): PickSlot[] {
 
 /**
  * Lists words that were never picked, in random order, then the least recently picked. A year has
- * at most 419 slots, so with that many discovery words none repeats within it.
+ * about 418 slots, so the collection needs more words than that to avoid a repeat within it.
  */
 function listNextDiscoveryWords(database: Database, wordCount: number) {
   return selectFeaturableWords(database)

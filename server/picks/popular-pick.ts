@@ -17,25 +17,29 @@ export function isPopularPickStale(picks: DailyPick[], now: Date): boolean {
 }
 
 function findMostViewedWord(database: Database, date: string) {
+  // Sorting in the subquery lets PostgreSQL stop at the first featurable word.
   const viewCounts = database
     .selectFrom("word_views")
     .select((builder) => ["word_id", builder.fn.countAll().as("view_count")])
     .where("date", "=", date)
-    .groupBy("word_id");
+    .groupBy("word_id")
+    .orderBy("view_count", "desc")
+    .orderBy("word_id");
   return selectFeaturableWords(database)
     .innerJoin(viewCounts.as("view_counts"), "view_counts.word_id", "words.id")
     .select("words.id")
     .orderBy("view_count", "desc")
-    .orderBy("words.shuffle_key")
+    .orderBy("view_counts.word_id")
     .limit(1)
     .executeTakeFirst();
 }
 
-/** Returns the word shown before any view is counted: a common slang noun, or else the latest word. */
+/** Returns the word shown before the first view: a common slang noun, or else the latest word. */
 async function findInitialWord(database: Database) {
   const slangWord = await selectFeaturableWords(database)
     .select("words.id")
     .where("words.collection", "=", "slang")
+    .where("words.is_slang", "=", true)
     .where("words.class", "=", "substantivo")
     .orderBy("words.frequency", "desc")
     .limit(1)

@@ -1,40 +1,41 @@
-import { randomUUID } from "node:crypto";
+import { sql, type SqlBool } from "kysely";
 
-import shuffle from "lodash/shuffle";
-
-import type { WordClass } from "../../contract/grammar";
 import { PICK_SCHEDULE_DAYS, RANDOM_WIDGET_INTERVAL_HOURS } from "../../contract/limits";
 import type { WordSummary } from "../../contract/word-summary";
 import type { Database } from "../database/connection";
 import { WORD_SUMMARY_COLUMNS } from "../words/word-summary";
 import { selectFeaturableWords } from "./featurable-words";
 
-const HOURS_PER_DAY = 24;
-const BATCH_SIZE = (1 + PICK_SCHEDULE_DAYS) * (HOURS_PER_DAY / RANDOM_WIDGET_INTERVAL_HOURS);
+const WORDS_PER_DAY = 24 / RANDOM_WIDGET_INTERVAL_HOURS;
+const BATCH_SIZE = (1 + PICK_SCHEDULE_DAYS) * WORDS_PER_DAY;
 
-const CONTENT_CLASSES: WordClass[] = ["substantivo", "adjetivo", "verbo"];
+// Per million words. Above it, a word is too common to be a discovery.
+const MAX_FREQUENCY = 15;
+// A longer lemma leaves no room for its gloss in a small widget.
+const MAX_LEMMA_LENGTH = 20;
+// Chat abbreviations such as "blz" have the class of the full word, but no vowel.
+const VOWEL_PATTERN = "[aeiou]";
 
-function selectWidgetWords(database: Database) {
+/**
+ * Returns distinct words for the random widget, from our slang and discoveries with our own gloss.
+ * Imported entries are left out: many are names, affixes or pointers, or have an obscure gloss.
+ */
+export function getRandomBatch(database: Database): Promise<WordSummary[]> {
+  // Sorting in a subquery lets PostgreSQL stop checking words once the batch is full.
+  const shuffledWords = database
+    .selectFrom("words")
+    .select(["id", sql`random()`.as("random_key")])
+    .where("collection", "in", ["slang", "discovery"])
+    .orderBy("random_key");
   return selectFeaturableWords(database)
+    .innerJoin(shuffledWords.as("shuffled_words"), "shuffled_words.id", "words.id")
     .select(WORD_SUMMARY_COLUMNS)
-    .where("words.class", "in", CONTENT_CLASSES)
-    .where("best_definition.reference_word_id", "is", null)
-    .orderBy("words.shuffle_key");
-}
-
-/** Returns distinct words for the random widget: a range of the shuffled order, at a random key. */
-export async function getRandomBatch(database: Database): Promise<WordSummary[]> {
-  const startKey = randomUUID();
-  const words = await selectWidgetWords(database)
-    .where("words.shuffle_key", ">=", startKey)
+    .where("words.frequency", "<=", MAX_FREQUENCY)
+    .where(sql`length(words.id)`, "<=", MAX_LEMMA_LENGTH)
+    .where("words.normalized", "~", VOWEL_PATTERN)
+    .where("best_definition.source", "=", "verbete")
+    .where(sql<SqlBool>`not best_definition.labels && '{pejorative}'`)
+    .orderBy("random_key")
     .limit(BATCH_SIZE)
     .execute();
-  if (words.length < BATCH_SIZE) {
-    const wrappedWords = await selectWidgetWords(database)
-      .where("words.shuffle_key", "<", startKey)
-      .limit(BATCH_SIZE - words.length)
-      .execute();
-    words.push(...wrappedWords);
-  }
-  return shuffle(words);
 }

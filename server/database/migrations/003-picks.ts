@@ -16,11 +16,12 @@ export const picksMigration = sql`
       end
     ) stored;
   create index words_latest on words (latest_priority, created_at, shuffle_key) where is_published;
-  create index words_shuffle_key on words (shuffle_key) where is_published;
-  create index words_collection on words (collection) where collection is not null;
+  create index words_collection on words (collection, id) where collection is not null;
   create index words_offensive on words (id) where is_offensive;
   create index definitions_best on definitions (word_id, score desc, created_at, position, id)
     where is_visible;
+  create index definitions_offensive on definitions (word_id)
+    where is_visible and labels && '{vulgar,offensive,pejorative}';
 
   create table daily_picks (
     kind text not null check (kind in ('day', 'week', 'popular')),
@@ -55,4 +56,5 @@ export const picksMigration = sql`
     sequence_number bigint generated always as identity,
     primary key (user_id, word_id)
   );
+  create index favourites_word_id on favourites (word_id);
 `;

@@ -7,6 +7,7 @@ import type { Picks } from "../../../contract/picks";
 import { insertWord } from "../../../test/server/insert-word";
 import { createTestDatabase, type TestDatabase } from "../../../test/server/test-database";
 import { insertNumberedWords, updateLastDefinition } from "../../../test/server/word-fixtures";
+import { splitSyllables } from "../../portuguese/syllables";
 import { getPicks } from "../get-picks";
 
 const FRIDAY_NOON = "2027-01-08T12:00:00-03:00";
@@ -144,15 +145,13 @@ test("430 words fill 14 months with no repeat within a year across both kinds", 
 });
 
 test("includes the syllables of a picked word", async () => {
+  const syllables = splitSyllables("cafuné");
   await insertWord(testDatabase.database, "cafuné", ["Carinho na cabeça."], {
     collection: "discovery",
+    syllables: JSON.stringify(syllables),
   });
 
-  expect((await getPicksAt(FRIDAY_NOON)).day.syllables).toEqual([
-    { text: "ca", isStressed: false },
-    { text: "fu", isStressed: false },
-    { text: "né", isStressed: true },
-  ]);
+  expect((await getPicksAt(FRIDAY_NOON)).day.syllables).toEqual(syllables);
 });
 
 describe("without discovery words", () => {
