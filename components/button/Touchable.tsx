@@ -10,6 +10,7 @@ import {
 } from "react-native";
 
 import { MIN_TOUCH_SIZE } from "../../constants/layout";
+import { KEYBOARD_ACTIVATION_PROPS } from "./keyboard-activation";
 
 export type TouchableProps = Omit<PressableProps, "style" | "role"> & {
   ref?: Ref<View>;
@@ -21,6 +22,7 @@ export type TouchableProps = Omit<PressableProps, "style" | "role"> & {
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps) {
   return (
     <Pressable
+      {...KEYBOARD_ACTIVATION_PROPS}
       {...pressableProps}
       disabled={disabled}
       style={({ pressed }) => [
