@@ -21,7 +21,7 @@ export default function SearchRoute() {
     <Screen documentTitle={t("tabs.search")}>
       <ScreenHeader title={t("tabs.search")} />
       <SearchBar text={text} mode={mode} onChangeText={setFullText} onChangeMode={setMode} />
-      <ScreenScrollView onScrollBeginDrag={() => Keyboard.dismiss()}>
+      <ScreenScrollView testID="search-results" onScrollBeginDrag={() => Keyboard.dismiss()}>
         {mode === "word" ? (
           <WordSearch
             query={query}
