@@ -11,10 +11,12 @@ const APP_TESTS = [
 const IGNORED_MODULE_PATHS = ["<rootDir>/.cache", "<rootDir>/dist"];
 
 function createAppProject(platform) {
+  const otherPlatform = platform === "ios" ? "android" : "ios";
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: APP_TESTS,
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
     setupFilesAfterEnv: ["<rootDir>/test/jest/app-setup.ts"],
   };

@@ -11,4 +11,8 @@ function getLocales() {
   return [{ languageCode: device.languageCode }];
 }
 
-export const localizationMock = { getLocales, useLocales: getLocales };
+export const localizationMock = {
+  getLocales,
+  useLocales: getLocales,
+  useCalendars: () => [{ uses24hourClock: true }],
+};
