@@ -4,9 +4,14 @@ import { Pool } from "pg";
 import type { CommunityTables } from "./tables/community";
 import type { DictionaryTables } from "./tables/dictionary";
 import type { PickTables } from "./tables/picks";
+import type { RelationTables } from "./tables/relations";
 import type { SearchTables } from "./tables/search";
 
-export type Tables = DictionaryTables & CommunityTables & PickTables & SearchTables;
+export type Tables = DictionaryTables &
+  CommunityTables &
+  PickTables &
+  SearchTables &
+  RelationTables;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;

@@ -6,6 +6,7 @@ import { dictionaryMigration } from "./migrations/001-dictionary";
 import { communityMigration } from "./migrations/002-community";
 import { picksMigration } from "./migrations/003-picks";
 import { searchMigration } from "./migrations/004-search";
+import { relationsMigration } from "./migrations/005-relations";
 
 /** A released migration is never edited: a schema change appends a new one. */
 const STATEMENTS_BY_NAME = {
@@ -13,6 +14,7 @@ const STATEMENTS_BY_NAME = {
   "002-community": communityMigration,
   "003-picks": picksMigration,
   "004-search": searchMigration,
+  "005-relations": relationsMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */
