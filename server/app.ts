@@ -29,6 +29,7 @@ import { registerPickMaintenance } from "./picks/pick-maintenance";
 import { registerPickRoutes } from "./picks/routes";
 import { registerSearchRoutes } from "./search/routes";
 import { DICTIONARY_CHANNEL } from "./words/refresh-words";
+import { registerWordRoutes } from "./words/routes";
 
 const MAX_BODY_BYTES = 64 * 1024;
 // A percent-encoded word id is several times longer than the id.
@@ -66,6 +67,7 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
   registerDefinitionRoutes(api, context);
   registerModerationRoutes(api, context);
   registerFavouriteRoutes(api, context);
+  registerWordRoutes(api, context);
   registerPickRoutes(api, context);
   registerPickMaintenance(api, context);
   registerSearchRoutes(api, context);

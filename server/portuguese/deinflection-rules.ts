@@ -75,7 +75,8 @@ export const AUGMENTATIVE: SuffixRules = {
     [/nz(?:ao|ona)$/, ["m"]],
     [/(?<=..)z(?:ao|ona)$/, [""]],
     [/(?<=...)alh(?:ao|ona)$/, ["o", "e", "a"]],
-    [/(?<=...)(?:ao|aco)$/, ["o", "e", "a"]],
+    // A word in -são is a noun of its own, or a misspelling: excessão is no large excesso.
+    [/(?<=...)(?:(?<!s)ao|aco)$/, ["o", "e", "a"]],
     [/(?<=...)(?:ona|aca)$/, ["a", "e"]],
     [/(?<=.[aeiou][rzl])(?:ao|ona|ac[oa])$/, [""]],
   ],

@@ -7,7 +7,8 @@ export type { VowelQuality };
 
 /** In order of precedence; the u of gu and qu is not a nucleus before another vowel. */
 const NUCLEUS_PATTERNS = [/[áéíóúâêôãõà]/, /[aeo]/, /(?<![gq])u|u(?!i)|[iy]/];
-const AMBIGUOUS_VOWEL = /^[eo](?![mn])/;
+/** Matches a written ending whose stressed e or o may be open or closed. */
+export const AMBIGUOUS_VOWEL = /^[eo](?![mn])/;
 const VOWEL_PHONEME = /^[aɐeɛiɪoɔuʊəɨ]/;
 
 const UNSTRESSED_WORDS = new Set(

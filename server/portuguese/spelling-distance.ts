@@ -2,10 +2,12 @@ import { parseWordList } from "./word-list";
 
 /** Costs are integer hundredths of an edit, so that equal distances compare as equal. */
 const FULL_COST = 100;
-const SAME_SOUND_COST = 40;
-const SIMILAR_SOUND_COST = 65;
+const SAME_SOUND_COST = 55;
+const SIMILAR_SOUND_COST = 70;
 const NEIGHBOR_KEY_COST = 75;
 const TRANSPOSITION_COST = 60;
+/** A text has far fewer ways to lose a letter than to gain one, so each of them is likelier. */
+const OMISSION_COST = 60;
 
 const SAME_SOUND_PAIRS = parseWordList("sz sc sx cz cx xz gj lu lr mn ei ou ck cq kq iy uw vw");
 const SIMILAR_SOUND_PAIRS = parseWordList("lo hi bv fv td pb cg jx");
@@ -65,9 +67,9 @@ function getSubstitutionCost(firstCode: number, secondCode: number): number {
   return SUBSTITUTION_COSTS[firstCode * ASCII_SIZE + secondCode] ?? FULL_COST;
 }
 
-/** Lists the cost of inserting or deleting each character of `text`. */
-function listGapCosts(text: string): number[] {
-  const costs = text.split("").map(() => FULL_COST);
+/** Lists the cost of inserting or deleting each character of `text`, at most `maxCost`. */
+function listGapCosts(text: string, maxCost: number): number[] {
+  const costs = text.split("").map(() => maxCost);
   for (const [pattern, cost] of WEAK_CHARACTERS) {
     for (const { index } of text.matchAll(pattern)) {
       costs[index] = Math.min(cost, getCost(costs, index));
@@ -81,12 +83,12 @@ function getCost(costs: number[], index: number): number {
 }
 
 /**
- * Measures the weighted Damerau-Levenshtein distance between two normalized texts. An arbitrary
- * edit costs 1; one that is likely by ear or by finger costs less.
+ * Measures the weighted Damerau-Levenshtein distance from `candidate` to `typed`, both normalized.
+ * An arbitrary edit costs 1; one that is likely by ear or by finger costs less.
  */
 export function measureSpellingDistance(typed: string, candidate: string): number {
-  const deletionCosts = listGapCosts(typed);
-  const insertionCosts = listGapCosts(candidate);
+  const deletionCosts = listGapCosts(typed, FULL_COST);
+  const insertionCosts = listGapCosts(candidate, OMISSION_COST);
 
   let secondPreviousRow: number[] = [];
   let previousRow = [0];

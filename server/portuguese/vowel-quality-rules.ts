@@ -1,5 +1,5 @@
 import type { WordClass } from "../../contract/grammar";
-import { buildSuffixPattern, buildWordPattern } from "./word-list";
+import { buildSuffixPattern, buildWordPattern, parseWordList } from "./word-list";
 
 export type VowelQuality = "open" | "closed";
 
@@ -83,3 +83,6 @@ const SUFFIX_RULES: VowelQualityRule[] = [
 ];
 
 export const VOWEL_QUALITY_RULES = [...EXCEPTION_RULES, ...SUFFIX_RULES];
+
+/** Lemmas with two common words behind one spelling, one with an open vowel and one with a closed. */
+export const HETEROPHONES = new Set(parseWordList("colher corte forma molho sede"));

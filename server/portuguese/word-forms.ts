@@ -4,8 +4,18 @@ import type { FormAnalysis, WordClass } from "../../contract/grammar";
 import { listBareForms } from "./conjugation/conjugate";
 import { SUPPLETIVE_NOUN_FEMININES } from "./feminine-rules";
 import { feminize, pluralize } from "./nominal-inflection";
+import { buildWordPattern, parseWordMap } from "./word-list";
 
 export type AnalyzedForm = { form: string; analysis: FormAnalysis };
+
+const DETERMINER_FEMININES = parseWordMap(`
+  algum:alguma aquele:aquela cujo:cuja esse:essa este:esta mesmo:mesma meu:minha muito:muita
+  nenhum:nenhuma nosso:nossa outro:outra pouco:pouca qual:qual qualquer:qualquer quanto:quanta
+  seu:sua tal:tal tanto:tanta teu:tua todo:toda um:uma vosso:vossa
+`);
+const ORDINAL = buildWordPattern(
+  "primeiro segundo terceiro quarto quinto sexto sétimo oitavo nono décimo .+ésimo",
+);
 
 /** Returns the same object for equal arguments, so analyses compare by identity and share memory. */
 export const getAnalysis = memoize(
@@ -49,19 +59,25 @@ export function listFeminineForms(lemma: string, feminine: string): AnalyzedForm
   ];
 }
 
+function listNominalForms(lemma: string, feminine: string | null): AnalyzedForm[] {
+  return [
+    ...pluralize(lemma).map((form) => ({ form, analysis: getAnalysis("plural") })),
+    ...(feminine && feminine !== lemma ? listFeminineForms(lemma, feminine) : []),
+  ];
+}
+
 /** Lists the forms that the rules give for `lemma` in `wordClass`, one item per analysis. */
 export function listRuleForms(lemma: string, wordClass: WordClass): AnalyzedForm[] {
   if (wordClass === "verbo") {
     return listVerbForms(lemma);
   }
-  if (wordClass !== "substantivo" && wordClass !== "adjetivo") {
-    return [];
+  if (wordClass === "substantivo" || wordClass === "adjetivo") {
+    return listNominalForms(lemma, feminize(lemma, wordClass));
   }
-  const feminine = feminize(lemma, wordClass);
-  return [
-    ...pluralize(lemma).map((form) => ({ form, analysis: getAnalysis("plural") })),
-    ...(feminine ? listFeminineForms(lemma, feminine) : []),
-  ];
+  const feminine = ORDINAL.test(lemma)
+    ? feminize(lemma, "adjetivo")
+    : DETERMINER_FEMININES.get(lemma)?.[0];
+  return feminine ? listNominalForms(lemma, feminine) : [];
 }
 
 /** Groups the distinct analyses of `forms` by form, leaving out `lemma` itself. */

@@ -6,15 +6,6 @@ import { selectAffectedWordIds } from "./word-locks";
 
 export const MAX_GLOSS_LENGTH = 160;
 
-/** A definition that only points to another word, "O mesmo que bolor.", gives way to its meaning. */
-const GLOSS_TEXT = sql`
-  case
-    when referenced.text is null then coalesce(best.text, '')
-    when best.text like 'Feminino %' then 'Feminino de ' || best.reference_word_id || '. ' || referenced.text
-    else referenced.text
-  end
-`;
-
 /** Recomputes the columns of `words` that summarize visible definitions. Returns the changed ids. */
 export async function refreshWordSummaries(
   transaction: Database,
@@ -48,7 +39,8 @@ export async function refreshWordSummaries(
         where word_id = best.reference_word_id and is_visible and reference_word_id is null
         order by class <> best.class, ${DEFINITION_ORDER} limit 1
       ) as referenced on true
-      cross join lateral (select ${GLOSS_TEXT} as text) as gloss
+      -- "O mesmo que bolor." is followed by the meaning of bolor.
+      cross join lateral (select concat_ws(' ', best.text, referenced.text) as text) as gloss
       where words.id in (${selectAffectedWordIds(wordIds)})
     )
     update words set

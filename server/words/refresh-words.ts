@@ -1,6 +1,8 @@
 import { sql } from "kysely";
 
 import type { Database } from "../database/connection";
+import { insertMemberExpressionTerms } from "../search/expression-terms";
+import { refreshMemberWordData } from "./member-word-data";
 import { refreshWordSummaries } from "./refresh-summaries";
 import type { WordChangeKind } from "./word-locks";
 
@@ -19,6 +21,10 @@ export async function refreshWords(
   { wordIds, kind, now }: WordChange,
 ): Promise<void> {
   const changedWordIds = await refreshWordSummaries(transaction, wordIds, now);
+  if (kind === "visibility") {
+    await refreshMemberWordData(transaction, wordIds);
+    await insertMemberExpressionTerms(transaction, wordIds);
+  }
   if (kind === "visibility" || changedWordIds.length > 0) {
     await notifyDictionaryChanged(transaction);
   }

@@ -1,120 +1,54 @@
-import partition from "lodash/partition";
 import sumBy from "lodash/sumBy";
 
 import type { WordClass } from "../../../contract/grammar";
-import { getFormWeight } from "./form-weights";
+import type { Sentence } from "../../../contract/words";
 import { groupToMap } from "./group-to-map";
-import type { Form, Headword } from "./lexicon";
+import type { Headword } from "./lexicon";
+import { listParadigms, type Paradigm, type Slot } from "./paradigms";
+import { shareTokenFrequencies } from "./share-frequencies";
+import { correctFrequencies, countTokenUses, estimateMaxNominalShare } from "./token-frequencies";
 
-/** The forms that a headword has as a verb, or in all its other classes. */
-type Paradigm = { headword: Headword; isVerb: boolean; totalWeight: number; claims: Claim[] };
-
-/** The part of a token's frequency that one paradigm explains. `form` is null for the lemma itself. */
-type Claim = {
-  token: string;
-  form: Form | null;
-  weight: number;
-  frequency: number;
-  expected: number;
-  isCapped: boolean;
-};
-
-const ITERATION_COUNT = 30;
-/** A form this many times as frequent as all the others together mostly belongs to another word. */
-const MAX_FORM_DOMINANCE = 10;
-/** About the frequency of the last token of the list. */
-const MIN_LISTED_FREQUENCY = 0.3;
-const CAPPED_CLASSES = new Set<WordClass>([
-  "substantivo",
-  "adjetivo",
-  "interjeição",
-  "abreviatura",
+/** These classes occur without a determiner, so sentences cannot tell them from a verb form. */
+const FUNCTION_CLASSES = new Set<WordClass>([
+  "advérbio",
+  "pronome",
+  "preposição",
+  "conjunção",
+  "contração",
+  "numeral",
+  "artigo",
 ]);
 
-function createParadigm(
-  headword: Headword,
-  isVerb: boolean,
-  forms: Form[],
-  tokenFrequencies: Map<string, number>,
-): Paradigm {
-  const slots = [
-    { token: headword.lemma.toLowerCase(), form: null, weight: 1 },
-    ...forms.map((form) => ({ token: form.form, form, weight: getFormWeight(form.analyses) })),
-  ];
-  const claims = slots
-    .filter(({ token }) => tokenFrequencies.has(token))
-    .map((slot) => ({
-      ...slot,
-      frequency: 0,
-      expected: slot.weight,
-      isCapped: slot.form !== null,
-    }));
-  return { headword, isVerb, totalWeight: sumBy(slots, "weight"), claims };
-}
+/** Per million words; about the frequency of the last token of the list. */
+const MIN_LISTED_FREQUENCY = 0.3;
+const MIN_SUPPORTING_WEIGHT = 0.05;
+const MAX_RATIO_TO_SUPPORT = 10;
+const MAX_RATIO_TO_WEIGHT = 25;
 
-function listParadigms(headword: Headword, tokenFrequencies: Map<string, number>): Paradigm[] {
-  const [verbForms, otherForms] = partition(headword.forms, ({ analyses }) =>
-    analyses.every(({ verbCell }) => verbCell !== null),
-  );
-  const paradigms: Paradigm[] = [];
-  if (headword.classes.includes("verbo")) {
-    paradigms.push(createParadigm(headword, true, verbForms, tokenFrequencies));
+/** Limits each form by the paradigm's other unambiguous slots, so "pare" and "paris" leave parir rare. */
+function capForms(
+  { slots }: Paradigm,
+  slotsByToken: Map<string, Slot[]>,
+  frequencies: Map<string, number>,
+): void {
+  function getSupport({ token, form, weight }: Slot): number {
+    const isUnambiguous = form === null || slotsByToken.get(token)?.length === 1;
+    return isUnambiguous && weight >= MIN_SUPPORTING_WEIGHT ? (frequencies.get(token) ?? 0) : 0;
   }
-  if (headword.classes.some((wordClass) => wordClass !== "verbo")) {
-    paradigms.push(createParadigm(headword, false, otherForms, tokenFrequencies));
+
+  const totalSupport = sumBy(slots, getSupport) + MIN_LISTED_FREQUENCY;
+  for (const slot of slots.filter(({ form }) => form !== null)) {
+    const maxRatio = Math.min(MAX_RATIO_TO_SUPPORT, MAX_RATIO_TO_WEIGHT * slot.weight);
+    slot.maxFrequency = maxRatio * (totalSupport - getSupport(slot));
   }
-  return paradigms.filter(({ claims }) => claims.length > 0);
 }
 
-/** The list is lowercase, so a capitalized headword gets only tokens that no common word explains. */
-function removeShadowedNames(paradigms: Paradigm[]): Paradigm[] {
-  const [common, capitalized] = partition(
-    paradigms,
-    ({ headword }) => headword.lemma === headword.lemma.toLowerCase(),
-  );
-  const commonTokens = new Set(common.flatMap(({ claims }) => claims.map(({ token }) => token)));
-  return [
-    ...common,
-    ...capitalized.filter(({ claims }) => claims.every(({ token }) => !commonTokens.has(token))),
-  ];
-}
-
-/** Expectation-maximization: a token is shared in proportion to what each paradigm's forms predict. */
-function shareTokenFrequencies(paradigms: Paradigm[], tokenFrequencies: Map<string, number>): void {
-  const claimsByToken = groupToMap(
-    paradigms.flatMap(({ claims }) => claims),
-    ({ token }) => token,
-  );
-  for (const { headword, isVerb, claims } of paradigms) {
-    // The noun "é" and the interjection "está" must not absorb the frequency of the verb forms.
-    const isLikelyMinor =
-      !isVerb && !headword.ownEntry && headword.classes.every((name) => CAPPED_CLASSES.has(name));
-    for (const claim of claims) {
-      claim.isCapped ||= isLikelyMinor && (claimsByToken.get(claim.token)?.length ?? 0) > 1;
+function storeFrequencies({ headword, slots }: Paradigm): void {
+  for (const { form, frequency } of slots) {
+    headword.frequency += frequency;
+    if (form) {
+      form.frequency = frequency;
     }
-  }
-  for (let iteration = 0; iteration < ITERATION_COUNT; iteration += 1) {
-    for (const [token, claims] of claimsByToken) {
-      const scale = (tokenFrequencies.get(token) ?? 0) / sumBy(claims, (claim) => claim.expected);
-      for (const claim of claims) {
-        claim.frequency = claim.expected * scale;
-      }
-    }
-    for (const { claims, totalWeight } of paradigms) {
-      capDominantForm(claims);
-      const scale = sumBy(claims, (claim) => claim.frequency) / totalWeight;
-      for (const claim of claims) {
-        claim.expected = claim.weight * scale;
-      }
-    }
-  }
-}
-
-function capDominantForm(claims: Claim[]): void {
-  const total = sumBy(claims, (claim) => claim.frequency);
-  for (const claim of claims.filter(({ isCapped }) => isCapped)) {
-    const otherFrequency = total - claim.frequency + MIN_LISTED_FREQUENCY;
-    claim.frequency = Math.min(claim.frequency, MAX_FORM_DOMINANCE * otherFrequency);
   }
 }
 
@@ -123,26 +57,47 @@ function capDominantForm(claims: Claim[]): void {
  * frequency in which it is a verb.
  */
 export function assignFrequencies(
-  headwords: Headword[],
+  headwords: Map<string, Headword>,
   tokenFrequencies: Map<string, number>,
+  sentences: Sentence[],
 ): Map<Headword, number> {
-  const paradigms = removeShadowedNames(
-    headwords.flatMap((headword) => listParadigms(headword, tokenFrequencies)),
+  const tokenUses = countTokenUses(sentences);
+  const frequencies =
+    sentences.length > 0
+      ? correctFrequencies(tokenFrequencies, tokenUses, headwords)
+      : tokenFrequencies;
+  const paradigms = [...headwords.values()].flatMap((headword) =>
+    listParadigms(headword, frequencies),
   );
-  shareTokenFrequencies(paradigms, tokenFrequencies);
+  const slotsByToken = groupToMap(
+    paradigms.flatMap(({ slots }) => slots),
+    ({ token }) => token,
+  );
 
-  const verbFrequencies = new Map<Headword, number>();
-  for (const { headword, isVerb, claims } of paradigms) {
-    const total = sumBy(claims, (claim) => claim.frequency);
-    headword.frequency += total;
-    if (isVerb) {
-      verbFrequencies.set(headword, total);
-    }
-    for (const { form, frequency } of claims) {
-      if (form) {
-        form.frequency = frequency;
-      }
+  // The noun "é" and the adjective "sabe" must not absorb the frequency of the verb forms.
+  function capVerbHomographs({ slots }: Paradigm): void {
+    for (const slot of slots.filter(({ token }) =>
+      slotsByToken.get(token)?.some(({ isVerb }) => isVerb),
+    )) {
+      const nominalFrequency =
+        (frequencies.get(slot.token) ?? 0) * estimateMaxNominalShare(slot.token, tokenUses);
+      slot.maxFrequency = Math.min(slot.maxFrequency, MIN_LISTED_FREQUENCY + nominalFrequency);
     }
   }
-  return verbFrequencies;
+
+  for (const paradigm of paradigms.filter(
+    ({ headword }) => !headword.classes.some((name) => FUNCTION_CLASSES.has(name)),
+  )) {
+    if (paradigm.headword.ownEntry?.collection !== "everyday") {
+      capForms(paradigm, slotsByToken, frequencies);
+    }
+    if (!paradigm.isVerb) {
+      capVerbHomographs(paradigm);
+    }
+  }
+  shareTokenFrequencies(paradigms, slotsByToken, frequencies);
+  paradigms.forEach(storeFrequencies);
+
+  const verbParadigms = paradigms.filter(({ isVerb }) => isVerb);
+  return new Map(verbParadigms.map(({ headword, slots }) => [headword, sumBy(slots, "frequency")]));
 }

@@ -9,8 +9,17 @@ import {
 import type { NominalForm } from "../readers/read-morphobr";
 import type { WikcionarioForm } from "../readers/wikcionario/types";
 import type { Form, Headword } from "./lexicon";
+import { isPersonNoun } from "./word-flags";
 
 type AttestedForm = { form: string; reason: FormAnalysis["reason"] };
+type FormSources = { wikcionario: WikcionarioForm[]; morphobr: NominalForm[] };
+
+const INFLECTION_REASONS = new Set<FormAnalysis["reason"]>([
+  "plural",
+  "feminine",
+  "feminine-plural",
+]);
+const REGULAR_DEGREE = /(inh|íssim|érrim)[oa]s?$/;
 
 function listInflectedClasses({ classes, senses }: Headword) {
   return classes.filter((wordClass) =>
@@ -18,12 +27,17 @@ function listInflectedClasses({ classes, senses }: Headword) {
   );
 }
 
-function listMorphobrForms({ classes }: Headword, rows: NominalForm[]): AttestedForm[] {
+function listMorphobrForms(headword: Headword, rows: NominalForm[]): AttestedForm[] {
   const hasFeminineForm = rows.some(([, , , , reason]) => reason === "feminine");
   return rows.flatMap(([form, , wordClass, gender, reason]) => {
     // The plural of a feminine form comes from listFeminineForms, which names it correctly.
     const isFemininePlural = hasFeminineForm && gender === "feminine" && reason === "plural";
-    return reason && !isFemininePlural && classes.includes(wordClass) ? [{ form, reason }] : [];
+    // MorphoBr also pairs nouns for things, such as milho and milha.
+    const isFalsePair =
+      reason === "feminine" && wordClass === "substantivo" && !isPersonNoun(headword);
+    const isUsable =
+      reason && !isFemininePlural && !isFalsePair && headword.classes.includes(wordClass);
+    return isUsable ? [{ form, reason }] : [];
   });
 }
 
@@ -36,18 +50,24 @@ function analyzeAttestedForm(lemma: string, { form, reason }: AttestedForm): Ana
 /** Lists the forms of `headword` from our rules and from its rows in Wikcionário and MorphoBr. */
 export function listForms(
   headword: Headword,
-  wikcionarioForms: WikcionarioForm[],
-  morphobrRows: NominalForm[],
+  sources: FormSources,
+  headwords: Map<string, Headword>,
 ): Form[] {
   const { lemma } = headword;
   const ruleForms = listInflectedClasses(headword).flatMap((wordClass) =>
     listRuleForms(lemma, wordClass),
   );
+  const attestedForms = [...sources.wikcionario, ...listMorphobrForms(headword, sources.morphobr)]
+    .filter(({ form }) => form.toLowerCase() !== lemma.toLowerCase())
+    // A headword is rarely a degree or a spelling of another word: balão is not a big bala.
+    .filter(
+      ({ form, reason }) =>
+        INFLECTION_REASONS.has(reason) || REGULAR_DEGREE.test(form) || !headwords.has(form),
+    )
+    .flatMap((attestedForm) => analyzeAttestedForm(lemma, attestedForm));
+
   const analysesByForm = groupAnalyses(lemma, ruleForms);
-  const attestedForms = [...wikcionarioForms, ...listMorphobrForms(headword, morphobrRows)];
-  for (const { form, analysis } of attestedForms.flatMap((item) =>
-    analyzeAttestedForm(lemma, item),
-  )) {
+  for (const { form, analysis } of attestedForms) {
     if (form !== lemma && !analysesByForm.has(form)) {
       analysesByForm.set(form, [analysis]);
     }

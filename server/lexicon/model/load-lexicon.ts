@@ -1,8 +1,8 @@
-import sumBy from "lodash/sumBy";
 import uniq from "lodash/uniq";
 
 import type { Database } from "../../database/connection";
 import { loadSourceRows } from "../sources/source-rows";
+import { chooseSpellings } from "./choose-spellings";
 import { createClassWeigher } from "./class-evidence";
 import { assignDefinitionIds } from "./definition-ids";
 import { assignFrequencies } from "./estimate-frequencies";
@@ -12,12 +12,17 @@ import type { Headword, Lexicon } from "./lexicon";
 import { findNounGender, listForms } from "./list-forms";
 import { mergeHeadwords } from "./merge-headwords";
 import { orderSenses } from "./order-senses";
+import { computeTokenFrequencies } from "./token-frequencies";
 import { isLowPriorityWord, isOffensiveWord } from "./word-flags";
 
-const FREQUENCY_SCALE = 1_000_000;
-
-async function loadHeadwords(database: Database): Promise<Map<string, Headword>> {
-  const wikcionarioRows = await loadSourceRows(database, "wikcionario");
+async function loadHeadwords(
+  database: Database,
+  tokenFrequencies: Map<string, number>,
+): Promise<Map<string, Headword>> {
+  const wikcionarioRows = chooseSpellings(
+    await loadSourceRows(database, "wikcionario"),
+    tokenFrequencies,
+  );
   const headwords = mergeHeadwords(
     await loadSourceRows(database, "verbete"),
     wikcionarioRows.filter((row) => row.kind === "entry"),
@@ -31,26 +36,24 @@ async function loadHeadwords(database: Database): Promise<Map<string, Headword>>
     ([, lemma]) => lemma,
   );
   for (const [lemma, headword] of headwords) {
-    const rows = morphobrRows.get(lemma) ?? [];
-    headword.forms = listForms(headword, wikcionarioForms.get(lemma) ?? [], rows);
+    const sources = {
+      wikcionario: wikcionarioForms.get(lemma) ?? [],
+      morphobr: morphobrRows.get(lemma) ?? [],
+    };
+    headword.forms = listForms(headword, sources, headwords);
     for (const sense of headword.senses.filter((item) => item.class === "substantivo")) {
-      sense.gender ??= findNounGender(rows);
+      sense.gender ??= findNounGender(sources.morphobr);
     }
   }
   return headwords;
 }
 
-async function loadTokenFrequencies(database: Database): Promise<Map<string, number>> {
-  const rows = await loadSourceRows(database, "frequency");
-  const totalCount = sumBy(rows, ([, count]) => count);
-  return new Map(rows.map(([token, count]) => [token, (FREQUENCY_SCALE * count) / totalCount]));
-}
-
 /** Builds the model from the rows that the sources have stored. It writes no row. */
 export async function loadLexicon(database: Database): Promise<Lexicon> {
-  const headwords = await loadHeadwords(database);
+  const tokenFrequencies = computeTokenFrequencies(await loadSourceRows(database, "frequency"));
+  const headwords = await loadHeadwords(database, tokenFrequencies);
   const headwordList = [...headwords.values()];
-  const tokenFrequencies = await loadTokenFrequencies(database);
+  const sentences = await loadSourceRows(database, "tatoeba");
   const triples = await loadSourceRows(
     database,
     "ptlkb",
@@ -61,7 +64,7 @@ export async function loadLexicon(database: Database): Promise<Lexicon> {
     ...(await loadSourceRows(database, "negativas")),
   ]);
 
-  const verbFrequencies = assignFrequencies(headwordList, tokenFrequencies);
+  const verbFrequencies = assignFrequencies(headwords, tokenFrequencies, sentences);
   const weighClasses = createClassWeigher(triples, verbFrequencies);
   for (const headword of headwordList) {
     headword.senses = orderSenses(headword.senses, weighClasses(headword));
@@ -75,7 +78,7 @@ export async function loadLexicon(database: Database): Promise<Lexicon> {
     headwords,
     lemmatize: createLemmatizer(headwords),
     tokenFrequencies,
-    sentences: await loadSourceRows(database, "tatoeba"),
+    sentences,
     triples,
     derivations: await loadSourceRows(database, "morphynet"),
     offensiveHints,

@@ -13,6 +13,14 @@ const OFFENSIVE_WORDS = new Set(
 /** Per million words. Brasileiro and francês are above it, the demonym of a small town below. */
 const MIN_COMMON_DEMONYM_FREQUENCY = 0.3;
 
+const PERSON_DEFINITION =
+  /^((O|Um|Uma) )?(pessoa|aquele|quem|indivíduo|homem|profissional|especialista|natural|nativo|habitante|membro|funcionário|empregado|trabalhador|operário|atleta|jogador|artista|médico|partidário|adepto|seguidor|praticante|vendedor|fabricante|dono|filho|chefe)\b/i;
+
+/** Tells whether the main noun sense of `headword` names a kind of person. */
+export function isPersonNoun({ senses }: Headword): boolean {
+  return PERSON_DEFINITION.test(senses.find((sense) => sense.class === "substantivo")?.text ?? "");
+}
+
 /** Tells whether `text` has a word of our own list of obscenities and slurs. */
 export function containsOffensiveWord(text: string): boolean {
   return text

@@ -1,5 +1,16 @@
+import { expressionTermsStep } from "../../search/expression-terms";
+import { relationsStep } from "../relations/relations-step";
+import { detailsStep } from "./details-step";
 import { externalWordsStep } from "./external-words-step";
 import { formsStep } from "./forms-step";
 import type { RankingStep } from "./ranking-step";
+import { rhymesStep } from "./rhymes-step";
 
-export const RANKING_STEPS: RankingStep[] = [formsStep, externalWordsStep];
+export const RANKING_STEPS: RankingStep[] = [
+  formsStep,
+  expressionTermsStep,
+  detailsStep,
+  rhymesStep,
+  relationsStep,
+  externalWordsStep,
+];

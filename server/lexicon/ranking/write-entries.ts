@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import type { Database } from "../../database/connection";
+import { refreshMemberWordData } from "../../words/member-word-data";
 import { refreshWordSummaries } from "../../words/refresh-summaries";
 import { lockWords } from "../../words/word-locks";
 import type { StagedEntries } from "./stage-entries";
@@ -61,9 +62,15 @@ export async function updateExistingEntries(
       and (definitions.text, definitions.example) is distinct from (staged.text, staged.example)
   `.execute(transaction);
   await definitions.updateChangedRows();
-  await sql`
+  const retired = await sql<{ word_id: string }>`
     update definitions set is_retired = true where id in (select id from ${definitions.obsoleteKeys})
+    returning word_id
   `.execute(transaction);
   await refreshWordSummaries(transaction, wordIds, now);
+  // A word that left the sources keeps its forms and rhyme if members have defined it.
+  await refreshMemberWordData(
+    transaction,
+    retired.rows.map((row) => row.word_id),
+  );
   return wordIds.length;
 }

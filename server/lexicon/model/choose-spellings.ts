@@ -1,0 +1,50 @@
+import { applyBrazilianAccents } from "../../portuguese/brazilian-accents";
+import type {
+  WikcionarioEntry,
+  WikcionarioForm,
+  WikcionarioRow,
+} from "../readers/wikcionario/types";
+
+/** A c that is silent wherever a more frequent spelling without it exists: director, colecção. */
+const SILENT_C = /(?<=[ae])c(?=ção|cion|tor|tiv|tual|tr)/;
+/** Bebé, comité. A monosyllable is another word: sé, sê. */
+const EUROPEAN_FINAL_E = /(?<=...)é$/;
+const MIN_PREFERENCE_RATIO = 5;
+
+/**
+ * Makes the spelling that Brazil uses the headword. Wikcionário redirects hobby to hóbi and cacto to
+ * cato, and gives director an entry beside diretor.
+ */
+export function chooseSpellings(
+  rows: WikcionarioRow[],
+  tokenFrequencies: Map<string, number>,
+): WikcionarioRow[] {
+  const entryByLemma = new Map(
+    rows.filter((row) => row.kind === "entry").map((entry) => [entry.lemma, entry]),
+  );
+  const isPreferred = (spelling: string, other: string) =>
+    (tokenFrequencies.get(spelling) ?? 0) >
+    MIN_PREFERENCE_RATIO * (tokenFrequencies.get(other) ?? 0);
+
+  function respellEntry(entry: WikcionarioEntry): WikcionarioRow {
+    const lemma = entry.lemma.replace(SILENT_C, "").replace(EUROPEAN_FINAL_E, "ê");
+    return entryByLemma.has(lemma) && isPreferred(lemma, entry.lemma)
+      ? { kind: "form", form: entry.lemma, lemma, class: entry.class, reason: "european-spelling" }
+      : entry;
+  }
+
+  function promoteForm(row: WikcionarioForm): WikcionarioRow {
+    const target = entryByLemma.get(row.lemma);
+    // Many of the list's subtitles predate the 1990 agreement, so idéia outnumbers ideia in it.
+    const isCurrentSpelling =
+      applyBrazilianAccents(row.form) === row.form && !SILENT_C.test(row.form);
+    return target &&
+      row.reason.endsWith("-spelling") &&
+      isCurrentSpelling &&
+      isPreferred(row.form, row.lemma)
+      ? { ...target, lemma: row.form, isFallback: true }
+      : row;
+  }
+
+  return rows.map((row) => (row.kind === "entry" ? respellEntry(row) : promoteForm(row)));
+}
