@@ -56,7 +56,7 @@ export function deinflect(normalizedText: string): { base: string; reason: Deinf
   const singulars = listSingulars(normalizedText);
   const forms = [normalizedText, ...singulars];
   const basesByReason: [DeinflectionReason, string[]][] = [
-    ["clitic", removeClitics(normalizedText)],
+    ["clitic", [normalizedText, normalizedText.replaceAll(" ", "-")].flatMap(removeClitics)],
     ["plural", singulars],
     ["feminine", listBases(normalizedText, FEMININE)],
     ["feminine-plural", singulars.flatMap((singular) => listBases(singular, FEMININE))],

@@ -1,8 +1,13 @@
 import { normalizeText } from "../../contract/text";
 import { getXRespelling } from "./x-sounds";
 
+type SoundRule = [pattern: RegExp, replacement: string];
+
+/** The text may lack its cedilla, so every c that could be ç counts as one. */
+const MISSING_CEDILLA_RULE: SoundRule = [/(?<=[^sx])c(?=[aou])/g, "s"];
+
 /** Applied in order. Capitals stand for sounds, so that a later rule does not reread them. */
-const SOUND_RULES: [pattern: RegExp, replacement: string][] = [
+const SOUND_RULES: SoundRule[] = [
   [/ph/g, "f"],
   [/y/g, "i"],
   [/w/g, "u"],
@@ -14,8 +19,8 @@ const SOUND_RULES: [pattern: RegExp, replacement: string][] = [
   [/g(?=[ei])/g, "j"],
   [/gu(?=[ei])/g, "g"],
   [/[qk]/g, "c"],
-  // The text may lack its cedilla, so every c that could be ç counts as one.
-  [/c(?=[ei])|(?<=[^sx])c(?=[aou])|[xz]/g, "s"],
+  MISSING_CEDILLA_RULE,
+  [/c(?=[ei])|[xz]/g, "s"],
   [/c/g, "K"],
   [/am$/, "ao"],
   [/an$/, "a"],
@@ -35,11 +40,22 @@ const SOUND_RULES: [pattern: RegExp, replacement: string][] = [
   ],
 ];
 
-/** Returns a key that is equal for spellings that sound alike in Brazil, whatever their accents. */
-export function getPhoneticKey(text: string): string {
+const EXACT_SOUND_RULES = SOUND_RULES.filter((rule) => rule !== MISSING_CEDILLA_RULE);
+
+function applySoundRules(text: string, rules: SoundRule[]): string {
   const letters = normalizeText(text).replace(/[^a-z0-9]/g, "");
-  return SOUND_RULES.reduce(
+  return rules.reduce(
     (key, [pattern, replacement]) => key.replace(pattern, replacement),
     letters.replace(/x(?=[aeiou])/g, () => getXRespelling(letters)),
   );
+}
+
+/** Returns a key that is equal for spellings that sound alike in Brazil, whatever their accents. */
+export function getPhoneticKey(text: string): string {
+  return applySoundRules(text, SOUND_RULES);
+}
+
+/** Like `getPhoneticKey`, but tells faca from faça. `lowercaseText` must have its cedillas. */
+export function getExactPhoneticKey(lowercaseText: string): string {
+  return applySoundRules(lowercaseText.replaceAll("ç", "s"), EXACT_SOUND_RULES);
 }

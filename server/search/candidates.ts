@@ -1,55 +1,38 @@
-import { type RawBuilder, sql } from "kysely";
-
 import type { FormAnalysis, WordClass } from "../../contract/grammar";
 import type { WordSummary } from "../../contract/word-summary";
-import type { Database } from "../database/connection";
+import { getFormWeight } from "../lexicon/model/form-weights";
 
-/** A published word that a lookup found, by its lemma or by `form`. */
-export type Candidate = WordSummary & {
-  lookup: "whole" | "prefix" | "expression" | "correction";
+/** In order of precedence, for a word that several lookups find. */
+export const LOOKUP_NAMES = ["whole", "expression", "prefix", "correction"] as const;
+export type LookupName = (typeof LOOKUP_NAMES)[number];
+
+/** A word that a lookup found, by its lemma or by `form`. */
+export type Candidate = Omit<WordSummary, "lemma"> & {
+  lookup: LookupName;
   /** The search key of `form`, or else of the lemma. */
   key: string;
   classes: WordClass[];
-  weight: number;
+  lemmaWeight: number;
+  isExternal: boolean;
   form: { text: string; analyses: FormAnalysis[]; frequency: number } | null;
 };
 
-/** A query over `words` or `forms` whose select list is `listWordColumns` or `listFormColumns`. */
-export type Lookup = RawBuilder<unknown>;
+/** Per million words. A text that the frequency list lacks is rarer than the list's last token. */
+const MAX_UNLISTED_FREQUENCY = 0.2;
 
-const LAST_CODE_POINT = "\u{10ffff}";
-
-export function listWordColumns(lookup: Candidate["lookup"]): RawBuilder<unknown> {
-  return sql`${sql.lit(lookup)}, id, null, null, null::jsonb, null::real`;
+export function getMatchedText({ id, form }: Candidate): string {
+  return form?.text ?? id;
 }
 
-export function listFormColumns(lookup: Candidate["lookup"]): RawBuilder<unknown> {
-  return sql`${sql.lit(lookup)}, word_id, form, search_key, analyses, frequency`;
-}
-
-/** Unlike LIKE, a range uses the index in the generic plan of a prepared statement. */
-export function hasPrefix(column: string, prefix: string): RawBuilder<boolean> {
-  return sql`${sql.ref(column)} between ${prefix} and ${prefix + LAST_CODE_POINT}`;
-}
-
-/** Runs `lookups` in one statement. */
-export async function selectCandidates(
-  database: Database,
-  lookups: Lookup[],
-): Promise<Candidate[]> {
-  const union = sql.join(
-    lookups.map((lookup) => sql`(${lookup})`),
-    sql` union all `,
-  );
-  const { rows } = await sql<Candidate>`
-    select
-      found.lookup, coalesce(found.search_key, words.search_key) as key,
-      id, id as lemma, gloss, class, gender, is_slang as "isSlang", classes, search_weight as weight,
-      case when found.form is not null then
-        json_build_object('text', found.form, 'analyses', found.analyses, 'frequency', found.frequency)
-      end as form
-    from (${union}) as found (lookup, word_id, form, search_key, analyses, frequency)
-    join words on words.id = found.word_id and words.is_published
-  `.execute(database);
-  return rows;
+/** Returns the expected frequency of the text by which a candidate was found. */
+export function getCandidateWeight({ lemmaWeight, form }: Candidate): number {
+  if (!form) {
+    return lemmaWeight;
+  }
+  if (form.frequency > 0) {
+    return Math.min(form.frequency, lemmaWeight);
+  }
+  const estimate = lemmaWeight * getFormWeight(form.analyses);
+  // Unlike Math.min, this cap keeps the forms of common lemmas from tying.
+  return 1 / (1 / estimate + 1 / MAX_UNLISTED_FREQUENCY);
 }

@@ -1,44 +1,55 @@
-import orderBy from "lodash/orderBy";
-import uniqBy from "lodash/uniqBy";
+import minBy from "lodash/minBy";
+import sortBy from "lodash/sortBy";
 
 import type { Suggestion } from "../../contract/search";
-import { getFormWeight } from "../lexicon/model/form-weights";
-import type { Candidate } from "./candidates";
+import { groupToMap } from "../lexicon/model/group-to-map";
+import { type Candidate, getMatchedText, LOOKUP_NAMES } from "./candidates";
+import { keepsTypedMarks, type SearchQuery } from "./search-query";
 
-/** `score` is proportional to the probability that the user is looking for `candidate`. */
-export type Match = { candidate: Candidate; kind: Suggestion["match"]; score: number };
+/** `score` is proportional to the probability that the user is looking for the word. */
+export type Match = Candidate & { score: number };
 
-/** Per million words. A form that the frequency list lacks is rarer than the list's last token. */
-const MAX_UNLISTED_FREQUENCY = 0.2;
+/** How much likelier a word is when it was typed in full than when only its start was. */
+export const WHOLE_WORD_FACTOR = 1000;
 
-/** Returns the expected frequency of the text by which `candidate` was found. */
-export function getCandidateWeight({ weight, form }: Candidate): number {
-  if (!form) {
-    return weight;
-  }
-  if (form.frequency > 0) {
-    return Math.min(form.frequency, weight);
-  }
-  return MAX_UNLISTED_FREQUENCY * Math.tanh(weight * getFormWeight(form.analyses));
+/** Corrections differ from `query` by definition, so only their score ranks them. */
+function lacksTypedMarks(query: SearchQuery, match: Match): boolean {
+  return (
+    query.hasMarks &&
+    match.lookup !== "correction" &&
+    !keepsTypedMarks(query, getMatchedText(match))
+  );
 }
 
-/** Sorts `matches`, best first, and keeps the best one of each word. */
-export function rankMatches(matches: Match[]): Match[] {
-  const sortedMatches = orderBy(matches, ["score", "candidate.id"], ["desc", "asc"]);
-  return uniqBy(sortedMatches, ({ candidate }) => candidate.id);
+/**
+ * Sorts `matches`: our own words before external ones, and within each the headword as typed, then
+ * what keeps the typed accents and separators, then the highest score. Each word is listed once.
+ */
+export function rankMatches(query: SearchQuery, matches: Match[]): Match[] {
+  const sortedMatches = sortBy(matches, [
+    (match) => match.isExternal,
+    (match) => match.id !== query.spelling || match.form !== null,
+    (match) => lacksTypedMarks(query, match),
+    (match) => -match.score,
+    (match) => match.id,
+  ]);
+  return [...groupToMap(sortedMatches, ({ id }) => id).values()].flatMap(
+    (wordMatches) => minBy(wordMatches, ({ lookup }) => LOOKUP_NAMES.indexOf(lookup)) ?? [],
+  );
 }
 
-export function createSuggestion({ candidate, kind }: Match): Suggestion {
-  const { id, lemma, gloss, gender, isSlang, form } = candidate;
+export function createSuggestion(match: Match): Suggestion {
+  const { id, gloss, gender, isSlang, isExternal, lookup, form } = match;
+  const wholeMatchKind = form ? "form" : "exact";
   return {
     id,
-    lemma,
+    lemma: id,
     gloss,
-    class: candidate.class,
+    class: match.class,
     gender,
     isSlang,
-    match: kind,
+    match: lookup === "whole" ? wholeMatchKind : lookup,
     formNote: form && { form: form.text, analyses: form.analyses },
-    isExternal: false,
+    isExternal,
   };
 }

@@ -1,7 +1,7 @@
 import { routes } from "../../contract/routes";
 import type { Api, ServerContext } from "../context";
 import { createPreparedDatabase } from "../database/prepared-database";
-import { parseSearchQuery } from "./search-query";
+import { getQuerySpelling } from "./search-query";
 import { suggestWords } from "./suggest-words";
 
 export function registerSearchRoutes(api: Api, { pool, responseCache }: ServerContext): void {
@@ -10,7 +10,7 @@ export function registerSearchRoutes(api: Api, { pool, responseCache }: ServerCo
   api.route({
     ...routes.suggestWords,
     handler: (request, reply) => {
-      const { spelling } = parseSearchQuery(request.query.q);
+      const spelling = getQuerySpelling(request.query.q);
       return responseCache.send(reply, `suggest:${spelling}`, async () => ({
         words: await suggestWords(database, spelling),
       }));

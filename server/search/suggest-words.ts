@@ -1,33 +1,88 @@
 import { sql } from "kysely";
-import partition from "lodash/partition";
 
-import { MAX_SUGGESTIONS } from "../../contract/limits";
 import type { Suggestion } from "../../contract/search";
 import type { Database } from "../database/connection";
-import { hasPrefix, listWordColumns, selectCandidates } from "./candidates";
-import { buildWholeWordLookups, matchWholeWords } from "./find-lemmas";
+import { type Candidate, getCandidateWeight, type LookupName } from "./candidates";
+import { buildExternalLookup, selectCandidates } from "./lookups";
+import { buildCompletionLookups, scoreCompletions } from "./completions";
+import { scoreCorrections } from "./correction-scores";
+import { buildDistantLookups, buildNearLookups } from "./corrections";
+import { buildExpressionLookups, scoreExpressions } from "./expressions";
+import { findExternalForms } from "./external-forms";
+import { limitMatches } from "./limit-matches";
 import { createSuggestion, type Match, rankMatches } from "./matches";
-import { parseSearchQuery } from "./search-query";
+import { parseSearchQuery, type SearchQuery } from "./search-query";
+import { buildWholeWordLookups, scoreWholeWords } from "./whole-words";
+
+/** Per million words. A text that leads to a word this common is not taken for a misspelling. */
+const COMMON_WORD_WEIGHT = 3;
+const CORRECTABLE_KEY = /[a-z]{3}/;
+const SURROUNDING_PUNCTUATION = /^\p{P}+|\p{P}+$/gu;
+
+function scoreCandidates(query: SearchQuery, candidates: Candidate[]): Match[] {
+  const listFoundBy = (name: LookupName) => candidates.filter(({ lookup }) => lookup === name);
+  return [
+    ...scoreWholeWords(query, listFoundBy("whole")),
+    ...scoreExpressions(query, listFoundBy("expression")),
+    ...scoreCompletions(listFoundBy("prefix")),
+    ...scoreCorrections(query, listFoundBy("correction")),
+  ];
+}
+
+async function findLiteralMatches(database: Database, query: SearchQuery): Promise<Match[]> {
+  const candidates = await selectCandidates(database, [
+    ...buildWholeWordLookups(query),
+    buildExternalLookup("whole", sql`search_key = ${query.key}`),
+    ...buildCompletionLookups(query),
+    ...buildExpressionLookups(query, "complete"),
+  ]);
+  return scoreCandidates(query, candidates);
+}
+
+/** The weaker `literalMatches` are, the wider and slower this search is. */
+async function findApproximateMatches(
+  database: Database,
+  query: SearchQuery,
+  literalMatches: Match[],
+): Promise<Match[]> {
+  const ownMatches = literalMatches.filter(({ isExternal }) => !isExternal);
+  const hasCommonMatch = ownMatches.some(
+    (match) => getCandidateWeight(match) >= COMMON_WORD_WEIGHT,
+  );
+  if (hasCommonMatch || !CORRECTABLE_KEY.test(query.key)) {
+    return [];
+  }
+  const nearLookups = buildNearLookups(query);
+  if (ownMatches.length > 0) {
+    return scoreCandidates(query, await selectCandidates(database, nearLookups));
+  }
+  const candidates = await Promise.all([
+    selectCandidates(database, [
+      ...nearLookups,
+      ...buildDistantLookups(query),
+      ...buildExpressionLookups(query, "partial"),
+    ]),
+    findExternalForms(database, query),
+  ]);
+  return scoreCandidates(query, candidates.flat());
+}
 
 /** Lists the words that someone who typed `text` may be looking for, best first. */
 export async function suggestWords(database: Database, text: string): Promise<Suggestion[]> {
   const query = parseSearchQuery(text);
-  const candidates = await selectCandidates(database, [
-    ...buildWholeWordLookups(query),
-    sql`
-      select ${listWordColumns("prefix")} from words
-      where is_published and not is_offensive and ${hasPrefix("search_key", query.key)}
-      order by search_weight desc limit ${MAX_SUGGESTIONS}
-    `,
-  ]);
-  const [wholeWords, completions] = partition(candidates, ({ lookup }) => lookup === "whole");
-  const matches = [
-    ...matchWholeWords(query, wholeWords),
-    ...completions.map((candidate): Match => ({
-      candidate,
-      kind: "prefix",
-      score: candidate.weight,
-    })),
-  ];
-  return rankMatches(matches).slice(0, MAX_SUGGESTIONS).map(createSuggestion);
+  if (query.key === "") {
+    return [];
+  }
+  const literalMatches = await findLiteralMatches(database, query);
+  // Punctuation may belong to a headword ("etc."), or may have been pasted along with the word.
+  const bareSpelling = query.spelling.replace(SURROUNDING_PUNCTUATION, "");
+  if (
+    bareSpelling !== query.spelling &&
+    literalMatches.every(({ lookup }) => lookup === "expression")
+  ) {
+    return suggestWords(database, bareSpelling);
+  }
+  const approximateMatches = await findApproximateMatches(database, query, literalMatches);
+  const matches = rankMatches(query, [...literalMatches, ...approximateMatches]);
+  return limitMatches(query, matches).map(createSuggestion);
 }

@@ -27,6 +27,7 @@ describe("deinflect", () => {
     ["felicíssimo", "feliz", "superlative"],
     ["rapidamente", "rápido", "adverb"],
     ["fazê-lo", "fazer", "clitic"],
+    ["fazê lo", "fazer", "clitic"],
     ["fi-lo", "fiz", "clitic"],
     ["dir-se-ia", "diria", "clitic"],
     ["fá-lo-ei", "farei", "clitic"],
@@ -51,6 +52,7 @@ describe("deinflect", () => {
     ["mulher", "homem"],
     ["mente", "ment"],
     ["pao", "pa"],
+    ["excessao", "excesso"],
   ])("does not map %s to %s", (form, lemma) => {
     expect(listBases(form)).not.toContain(lemma);
   });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { removeAccents } from "../../../contract/text";
-import { getPhoneticKey } from "../phonetics";
+import { getExactPhoneticKey, getPhoneticKey } from "../phonetics";
 
 describe("getPhoneticKey", () => {
   it.each([
@@ -42,5 +42,15 @@ describe("getPhoneticKey", () => {
       expect(getPhoneticKey(text)).toBe(getPhoneticKey(removeAccents(text)));
     });
     fc.assert(property, { seed: 1 });
+  });
+});
+
+describe("getExactPhoneticKey", () => {
+  it("reads ç as ss", () => {
+    expect(getExactPhoneticKey("faça")).toBe(getExactPhoneticKey("fassa"));
+  });
+
+  it("does not read a plain c as ç", () => {
+    expect(getExactPhoneticKey("faca")).not.toBe(getExactPhoneticKey("faça"));
   });
 });

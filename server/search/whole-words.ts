@@ -1,0 +1,42 @@
+import { type Candidate, getCandidateWeight, getMatchedText } from "./candidates";
+import { isOneOf } from "./conditions";
+import { buildFormLookup, buildWordLookup, type Lookup } from "./lookups";
+import { listDerivedForms } from "./derived-forms";
+import { type Match, WHOLE_WORD_FACTOR } from "./matches";
+import type { SearchQuery } from "./search-query";
+
+/** People leave accents out far more often than they type wrong ones. */
+const OMITTED_MARKS_PROBABILITY = 0.3;
+const WRONG_MARKS_PROBABILITY = 0.01;
+const FORM_FACTOR_PER_LETTER = 4;
+
+export function buildWholeWordLookups(query: SearchQuery): Lookup[] {
+  const clauses = isOneOf("search_key", [query.key, ...query.bases.map(({ key }) => key)]);
+  return [buildWordLookup("whole", clauses), buildFormLookup("whole", clauses)];
+}
+
+/** A short text that happens to be a form ("cas") is usually the start of another word. */
+function getWholeWordFactor({ form, key }: Candidate): number {
+  return form
+    ? Math.min(FORM_FACTOR_PER_LETTER ** key.length, WHOLE_WORD_FACTOR)
+    : WHOLE_WORD_FACTOR;
+}
+
+function getSpellingProbability(query: SearchQuery, candidate: Candidate): number {
+  if (getMatchedText(candidate).toLowerCase() === query.spelling) {
+    return 1;
+  }
+  return query.hasMarks ? WRONG_MARKS_PROBABILITY : OMITTED_MARKS_PROBABILITY;
+}
+
+/** Scores the words that `query` is, or is a form or another spelling of. */
+export function scoreWholeWords(query: SearchQuery, candidates: Candidate[]): Match[] {
+  const storedCandidates = candidates.filter(({ key }) => key === query.key);
+  return [...storedCandidates, ...listDerivedForms(query, candidates)].map((candidate) => ({
+    ...candidate,
+    score:
+      getCandidateWeight(candidate) *
+      getWholeWordFactor(candidate) *
+      getSpellingProbability(query, candidate),
+  }));
+}
