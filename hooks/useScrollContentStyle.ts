@@ -11,7 +11,9 @@ export function useScrollContentStyle() {
   const insets = useSafeAreaInsets();
   const tabBarOverlap = useContext(TabBarOverlapContext);
   return {
-    paddingHorizontal: SPACING.margin,
+    // In a browser, LegendList applies this as CSS, which has no paddingHorizontal.
+    paddingLeft: SPACING.margin,
+    paddingRight: SPACING.margin,
     paddingBottom: insets.bottom + tabBarOverlap + SPACING.section,
   };
 }

@@ -59,24 +59,32 @@ function evictRows(): Promise<void> {
   let totalBytes = 0;
   for (const [key, row] of sortBy([...rows], ([rowKey]) => getRank(rowKey) ?? Infinity)) {
     totalBytes += row.byteCount;
-    if (getRank(key) === undefined || totalBytes > byteBudget) {
+    if (getRank(key) === undefined || totalBytes >= byteBudget) {
       evictedKeys.push(key);
     }
   }
   return removeRows(evictedKeys);
 }
 
+function halveCache(): Promise<void> {
+  const totalBytes = sumBy([...useCacheStore.getState().rows.values()], "byteCount");
+  useCacheStore.setState({ byteBudget: totalBytes / 2 });
+  return evictRows();
+}
+
 /** Calls `write` until it succeeds, halving the cache after each failure. Rejects once it is empty. */
 export async function writeWithEviction(write: () => Promise<void>): Promise<void> {
+  const { byteBudget } = useCacheStore.getState();
   try {
     await write();
   } catch (error) {
-    const totalBytes = sumBy([...useCacheStore.getState().rows.values()], "byteCount");
-    if (totalBytes === 0) {
-      throw error;
+    // If the budget has changed, a concurrent failure has already freed space.
+    if (useCacheStore.getState().byteBudget === byteBudget) {
+      if (useCacheStore.getState().rows.size === 0) {
+        throw error;
+      }
+      await halveCache();
     }
-    useCacheStore.setState({ byteBudget: totalBytes / 2 });
-    await evictRows();
     await writeWithEviction(write);
   }
 }

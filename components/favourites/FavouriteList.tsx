@@ -1,16 +1,18 @@
-import { LegendList } from "@legendapp/list/react-native";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import memoize from "lodash/memoize";
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { CARD_GAP, SPACING } from "../../constants/layout";
 import { SEARCH_LENGTH } from "../../contract/limits";
 import { getSearchKey } from "../../contract/text";
+import { useFavouriteSyncQuery } from "../../hooks/useFavouriteSync";
 import { useScrollContentStyle } from "../../hooks/useScrollContentStyle";
 import type { FavouriteRecord } from "../../stores/favourite-records";
 import { EmptyState } from "../feedback/EmptyState";
 import { SearchField } from "../field/SearchField";
+import { PullToRefresh } from "../screen/PullToRefresh";
 import { getWordRowHeight } from "../word-list/WordRow";
 import { FavouriteRow } from "./FavouriteRow";
 
@@ -23,11 +25,19 @@ export function FavouriteList({ favourites, isEditing }: FavouriteListProps) {
   const { t } = useTranslation("favourites");
   const { paddingBottom } = useScrollContentStyle();
   const rowHeight = getWordRowHeight(useWindowDimensions().fontScale);
+  const { refetch } = useFavouriteSyncQuery();
+  const listRef = useRef<LegendListRef>(null);
   const [filter, setFilter] = useState("");
   const filterKey = getSearchKey(filter);
   const matches = favourites.filter(({ word }) =>
     getLemmaSearchKey(word.lemma).includes(filterKey),
   );
+
+  function changeFilter(text: string) {
+    void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setFilter(text);
+  }
+
   return (
     <>
       <View style={styles.filter}>
@@ -36,10 +46,11 @@ export function FavouriteList({ favourites, isEditing }: FavouriteListProps) {
           label={t("filter")}
           maxLength={SEARCH_LENGTH.max}
           value={filter}
-          onChangeText={setFilter}
+          onChangeText={changeFilter}
         />
       </View>
       <LegendList
+        ref={listRef}
         recycleItems
         data={matches}
         extraData={`${rowHeight} ${isEditing}`}
@@ -53,6 +64,7 @@ export function FavouriteList({ favourites, isEditing }: FavouriteListProps) {
         ListEmptyComponent={
           <EmptyState icon="search" message={t("noMatches", { filter: filter.trim() })} />
         }
+        refreshControl={<PullToRefresh onRefresh={refetch} />}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         style={styles.list}

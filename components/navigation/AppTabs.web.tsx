@@ -1,6 +1,6 @@
 import { TabList, Tabs, TabSlot, TabTrigger, type TabTriggerSlotProps } from "expo-router/ui";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { RADIUS, SPACING, TAB_BAR_CLEARANCE } from "../../constants/layout";
 import { useColors } from "../../hooks/useColors";
@@ -42,6 +42,12 @@ export function AppTabs() {
     <TabBarOverlapContext value={TAB_BAR_CLEARANCE}>
       <Tabs>
         <TabSlot style={styles.slot} />
+        <View
+          style={[
+            styles.fade,
+            { backgroundImage: `linear-gradient(transparent, ${colors.page} 45%)` },
+          ]}
+        />
         <TabList
           role="navigation"
           style={[styles.bar, { backgroundColor: colors.card, borderColor: colors.hairline }]}
@@ -59,6 +65,13 @@ export function AppTabs() {
 
 const styles = StyleSheet.create({
   slot: { flex: 1, flexShrink: 1 },
+  fade: {
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
+    height: TAB_BAR_CLEARANCE + SPACING.section,
+    pointerEvents: "none",
+  },
   bar: {
     position: "absolute",
     bottom: SPACING.large,

@@ -109,3 +109,10 @@ export function createSeedEntries(): WordEntry[] {
     createEntry("chuva", "Água que cai das nuvens.", { gender: "feminine" }),
   ];
 }
+
+/** Returns the entries "palavra 1" to "palavra `count`". */
+export function createNumberedEntries(count: number): WordEntry[] {
+  return Array.from({ length: count }, (_, index) =>
+    createEntry(`palavra ${index + 1}`, "Definição de teste."),
+  );
+}
