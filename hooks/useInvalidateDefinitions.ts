@@ -4,7 +4,7 @@ const DEFINITION_QUERY_NAMES = [
   "word",
   "contributions",
   "moderation",
-  "latest",
+  "latestWords",
   "suggestions",
   "reverse",
 ];

@@ -1,10 +1,11 @@
 import type { UseInfiniteQueryResult } from "@tanstack/react-query";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { FlatList } from "react-native";
 
 import { CARD_GAP } from "../../constants/layout";
 import { useScrollContentStyle } from "../../hooks/useScrollContentStyle";
 import { ErrorState } from "../feedback/ErrorState";
+import { PullToRefresh } from "../screen/PullToRefresh";
 import { SubmissionSkeleton } from "./SubmissionSkeleton";
 
 type SubmissionListProps<Item> = {
@@ -25,12 +26,6 @@ export function SubmissionList<Item>({
   emptyState,
 }: SubmissionListProps<Item>) {
   const contentStyle = useScrollContentStyle();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refreshList() {
-    setIsRefreshing(true);
-    void query.refetch().then(() => setIsRefreshing(false));
-  }
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -59,8 +54,7 @@ export function SubmissionList<Item>({
       renderItem={({ item }) => renderCard(item)}
       ListFooterComponent={renderFooter()}
       onEndReached={loadNextPage}
-      refreshing={isRefreshing}
-      onRefresh={refreshList}
+      refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       // A card's sheet is a descendant of this list, which would otherwise take its first tap.
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[contentStyle, { gap: CARD_GAP }]}

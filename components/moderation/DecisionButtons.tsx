@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../constants/layout";
 import type { ModerationItem } from "../../contract/moderation";
 import { useModerationDecision } from "../../hooks/useModeration";
 import { Button } from "../button/Button";

@@ -1,8 +1,8 @@
-import type { TFunction } from "i18next";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ModerationItem } from "../../contract/moderation";
+import { describeAuthor } from "../../locales/describe-author";
 import { formatAge } from "../../locales/format-age";
 import { Badge } from "../card/Badge";
 import { StatusBadge } from "../contributions/StatusBadge";
@@ -13,17 +13,21 @@ import { FlagReasons } from "./FlagReasons";
 import { OtherDefinitions } from "./OtherDefinitions";
 import { SpellingRow } from "./SpellingRow";
 
-function describeAuthorRecord(
-  t: TFunction<"moderation">,
-  { authorRecord, definition }: ModerationItem,
-) {
-  if (!authorRecord) {
-    return t(`sources.${definition.source}`);
-  }
-  return t("authorRecord", {
-    published: t("publishedCount", { count: authorRecord.publishedCount }),
-    rejected: t("rejectedCount", { count: authorRecord.rejectedCount }),
-  });
+function AgeAndAuthor({ item }: { item: ModerationItem }) {
+  const { t } = useTranslation("moderation");
+  const { t: tWord } = useTranslation("word");
+  const { authorRecord, definition, queuedAt } = item;
+  const author = authorRecord
+    ? t("authorRecord", {
+        published: t("publishedCount", { count: authorRecord.publishedCount }),
+        rejected: t("rejectedCount", { count: authorRecord.rejectedCount }),
+      })
+    : describeAuthor(tWord, definition);
+  return (
+    <AppText variant="note" color="muted">
+      {formatAge(queuedAt)} · {author}
+    </AppText>
+  );
 }
 
 export function ModerationCard({ item }: { item: ModerationItem }) {
@@ -40,9 +44,7 @@ export function ModerationCard({ item }: { item: ModerationItem }) {
   return (
     <SubmissionCard definition={{ ...definition, wordId: lemma }} badges={badges}>
       {flagReasons.length > 0 && <FlagReasons reasons={flagReasons} />}
-      <AppText variant="note" color="muted">
-        {formatAge(item.queuedAt)} · {describeAuthorRecord(t, item)}
-      </AppText>
+      <AgeAndAuthor item={item} />
       {isNewWord && (
         <SpellingRow
           submittedLemma={definition.wordId}

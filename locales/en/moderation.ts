@@ -9,11 +9,6 @@ export const moderation = {
     flagged: "Flagged definitions will appear here.",
   },
   newWord: "new word",
-  sources: {
-    verbete: "written by AI",
-    wikcionario: "from Wikcionário",
-    member: "by a former member",
-  },
   authorRecord: "author with {{published}}, {{rejected}}",
   publishedCount_zero: "{{count}} published",
   publishedCount_one: "{{count}} published",

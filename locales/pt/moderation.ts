@@ -9,7 +9,6 @@ export const moderation = {
     flagged: "As próximas definições denunciadas aparecem aqui.",
   },
   newWord: "palavra nova",
-  sources: { verbete: "escrita por IA", wikcionario: "do Wikcionário", member: "de ex-membro" },
   authorRecord: "autor com {{published}}, {{rejected}}",
   publishedCount_zero: "{{count}} publicadas",
   publishedCount_one: "{{count}} publicada",

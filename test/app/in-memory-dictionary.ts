@@ -42,7 +42,8 @@ export function createDictionaryHandlers(state: ApiState) {
     }),
     getWord: ({ params }) => {
       const entry = state.entries.find(({ id }) => id === params.id);
-      const pendingDefinitions = state.contributions.filter(
+      const ownDefinitions = state.validToken ? state.contributions : [];
+      const pendingDefinitions = ownDefinitions.filter(
         ({ wordId, status }) => wordId === params.id && status === "pending",
       );
       if (!entry) {

@@ -54,7 +54,10 @@ export function createMemberHandlers(state: ApiState) {
     },
     signOut: revokeToken,
     getAccount: () => state.user,
-    updateAccount: ({ body }) => Object.assign(state.user, body),
+    updateAccount: ({ body }) => {
+      const hasDefaultName = state.user.hasDefaultName && body.displayName === undefined;
+      return Object.assign(state.user, body, { hasDefaultName });
+    },
     deleteAccount: revokeToken,
     getContributions: () => ({ definitions: state.contributions, nextCursor: null }),
     createDefinition: ({ body }) => {
