@@ -13,6 +13,12 @@ const UNCONDITIONAL_RULES: [pattern: RegExp, replacement: string][] = [
   [/cc(?![eiéêí])/g, "c"],
   [/^sc(?=[eiéêí])/, "c"],
   [/(?<=.)à/g, "a"],
+  [/^á(?=s?$|quel|quilo)/, "à"],
+  [/^ç/, "s"],
+  [/(?<=^ar|^or)ch(?=[eií])/, "qu"],
+  [/(?<=^ado|^ba)p(?=t)/, ""],
+  [/(?<=..[aó])es$/, "is"],
+  [/^quási$/, "quase"],
   [/è/g, "e"],
   [/ò/g, "o"],
 ];

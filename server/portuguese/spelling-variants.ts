@@ -1,3 +1,4 @@
+import type { FormAnalysis } from "../../contract/grammar";
 import { getSearchKey } from "../../contract/text";
 
 type Respelling = [pattern: RegExp, replacement: string];
@@ -63,4 +64,8 @@ export function classifySpellingVariant(
   return listSpellingVariants(variantKey, OLD_RESPELLINGS).includes(lemmaKey)
     ? "old-spelling"
     : null;
+}
+
+export function isSpellingVariant({ reason }: Pick<FormAnalysis, "reason">): boolean {
+  return reason === "old-spelling" || reason === "european-spelling";
 }

@@ -4,6 +4,7 @@ import type { WordClass } from "../../contract/grammar";
 import type { Database } from "../database/connection";
 import { ApiError } from "../http/api-error";
 import type { VowelQuality } from "../portuguese/rhyme";
+import { isSpellingVariant } from "../portuguese/spelling-variants";
 import { splitSyllables } from "../portuguese/syllables";
 import { resolveWord, selectPublishedWord } from "./resolve-word";
 import { guessRhymeRow } from "./rhyme-rows";
@@ -52,7 +53,7 @@ export async function findReadings(database: Database, text: string): Promise<Wo
     word,
     matches: [match],
   } = resolution;
-  if (match?.formNote?.analyses.some(({ reason }) => !reason.endsWith("-spelling"))) {
+  if (match?.formNote?.analyses.some((analysis) => !isSpellingVariant(analysis))) {
     return guessReadings(match.formNote.form, match.class);
   }
   if (!word.id.includes(" ")) {

@@ -5,6 +5,7 @@ import { getSearchKey, normalizeText } from "../../contract/text";
 import type { ExternalDefinition } from "../../contract/words";
 import type { Database } from "../database/connection";
 import { deinflect } from "../portuguese/deinflection";
+import { isSpellingVariant } from "../portuguese/spelling-variants";
 import { listRuleForms } from "../portuguese/word-forms";
 
 /** The length of -aríamos. */
@@ -27,9 +28,7 @@ export async function readExternalDefinitions(
   const bases = deinflect(normalizeText(text));
   const spellingKeys = [
     key,
-    ...bases
-      .filter(({ reason }) => reason.endsWith("-spelling"))
-      .map(({ base }) => getSearchKey(base)),
+    ...bases.filter(isSpellingVariant).map(({ base }) => getSearchKey(base)),
   ];
   const candidateKeys = [
     key,

@@ -1,4 +1,5 @@
 import { applyBrazilianAccents } from "../../portuguese/brazilian-accents";
+import { isSpellingVariant } from "../../portuguese/spelling-variants";
 import type {
   WikcionarioEntry,
   WikcionarioForm,
@@ -38,10 +39,7 @@ export function chooseSpellings(
     // Many of the list's subtitles predate the 1990 agreement, so idéia outnumbers ideia in it.
     const isCurrentSpelling =
       applyBrazilianAccents(row.form) === row.form && !SILENT_C.test(row.form);
-    return target &&
-      row.reason.endsWith("-spelling") &&
-      isCurrentSpelling &&
-      isPreferred(row.form, row.lemma)
+    return target && isSpellingVariant(row) && isCurrentSpelling && isPreferred(row.form, row.lemma)
       ? { ...target, lemma: row.form, isFallback: true }
       : row;
   }

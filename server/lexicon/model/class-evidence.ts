@@ -13,6 +13,9 @@ const CLASS_BY_RELATION: Record<string, WordClass> = {
   SINONIMO_ADV_DE: "advérbio",
 };
 
+const ADJECTIVE_SUFFIX = /...(al|ico|oso|vel)$/;
+
+const SUFFIX_EVIDENCE_WEIGHT = 0.6;
 const SYNONYM_EVIDENCE_WEIGHT = 2;
 const VERB_EVIDENCE_WEIGHT = 3;
 /** Added to a word's synonym count, so that one or two synonyms are weak evidence. */
@@ -34,7 +37,7 @@ function countSynonymsByClass(triples: Triple[]): Map<string, ClassEvidence> {
   return countsByLemma;
 }
 
-/** Returns a function that weighs a headword's classes by its synonyms and its use as a verb. */
+/** Returns a function that weighs a headword's classes by its synonyms, suffix and verb forms. */
 export function createClassWeigher(triples: Triple[], verbFrequencies: Map<Headword, number>) {
   const countsByLemma = countSynonymsByClass(triples);
 
@@ -42,6 +45,9 @@ export function createClassWeigher(triples: Triple[], verbFrequencies: Map<Headw
     const counts = countsByLemma.get(headword.lemma) ?? {};
     const total = sum(Object.values(counts)) + SYNONYM_COUNT_SMOOTHING;
     const evidence = mapValues(counts, (count = 0) => (SYNONYM_EVIDENCE_WEIGHT * count) / total);
+    if (ADJECTIVE_SUFFIX.test(headword.lemma)) {
+      evidence.adjetivo = (evidence.adjetivo ?? 0) + SUFFIX_EVIDENCE_WEIGHT;
+    }
     if (headword.frequency > 0) {
       const verbShare = (verbFrequencies.get(headword) ?? 0) / headword.frequency;
       evidence.verbo = (evidence.verbo ?? 0) + VERB_EVIDENCE_WEIGHT * (2 * verbShare - 1);

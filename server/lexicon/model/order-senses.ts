@@ -23,18 +23,18 @@ const MARKED_LABELS = new Set<Label>([
   ...REGION_LABELS.filter((label) => label !== "brazil"),
 ]);
 
-/** A word that has a closed class is nearly always used in it. */
+/** A word that has a closed class is usually used in it. */
 const CLASS_PRIORS: Partial<Record<WordClass, number>> = {
-  artigo: 4,
-  contração: 3,
-  preposição: 3,
-  pronome: 3,
-  conjunção: 2,
+  artigo: 2,
+  contração: 2.5,
+  preposição: 1,
+  pronome: 1.5,
+  conjunção: 1,
   numeral: 2,
   advérbio: 0.3,
   verbo: 0.3,
   substantivo: 0.1,
-  interjeição: -1,
+  interjeição: -0.3,
   abreviatura: -2,
 };
 

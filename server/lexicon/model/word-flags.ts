@@ -1,14 +1,20 @@
+import type { Label } from "../../../contract/labels";
 import { parseWordList } from "../../portuguese/word-list";
 import type { Headword } from "./lexicon";
 
 /** Obscenities and slurs whose main sense the sources may leave unlabelled. */
 const OFFENSIVE_WORDS = new Set(
   parseWordList(`
-    arrombado baitola boceta boiola boquete bosta buceta cagar caralho crioulo cu cuzão foda foder
-    fodido fuder merda mongoloide paneleiro piroca porra punheta punheteiro puta putaria puteiro
-    puto retardado sapatão siririca traveco viadagem viado xereca xota xoxota
+    baianada baitola bicha bichice bichona boceta boiola boquete bosta bronha buceta cagado cagão
+    cagar carai caralho chavasca colhão cu culhão cuzão debiloide foda fodão foder fodido fuder
+    macumbeiro merda mocreia mongoloide paneleiro piroca porra pretalhada prexeca punheta
+    punheteiro puta putada putaria puteiro puto quenga rameira retardado sapatão sapatona siririca
+    traveco tribufu veadagem viadagem viado xavasca xereca xexeca xota xoxota
   `),
 );
+/** A slang or pejorative word for one of these groups is a slur. */
+const IDENTITY_TERM =
+  /homossex|lésbica|travesti|[ae]feminad|(pessoa|indivíduo|homem|mulher) negr|judeu|cigano|nordestino/i;
 
 /** Per million words. Brasileiro and francês are above it, the demonym of a small town below. */
 const MIN_COMMON_DEMONYM_FREQUENCY = 0.3;
@@ -30,12 +36,18 @@ export function containsOffensiveWord(text: string): boolean {
 }
 
 /** Decides by the main sense. The sources' lists, `hints`, only confirm a pejorative one. */
-export function isOffensiveWord({ lemma, senses }: Headword, hints: Set<string>): boolean {
-  const labels = senses[0]?.labels ?? [];
+export function isOffensiveWord(
+  { lemma, senses: [mainSense] }: Headword,
+  hints: Set<string>,
+): boolean {
+  const hasLabel = (...labels: Label[]) =>
+    labels.some((label) => mainSense?.labels.includes(label));
   return (
-    labels.includes("offensive") ||
-    labels.includes("vulgar") ||
-    (labels.includes("pejorative") && hints.has(lemma)) ||
+    hasLabel("offensive", "vulgar") ||
+    (hasLabel("pejorative") && hints.has(lemma)) ||
+    (hasLabel("pejorative", "slang") &&
+      mainSense?.source === "wikcionario" &&
+      IDENTITY_TERM.test(mainSense.text)) ||
     containsOffensiveWord(lemma)
   );
 }

@@ -12,6 +12,10 @@ export async function insertNewEntries(
   { words, definitions }: StagedEntries,
   now: Date,
 ): Promise<string[]> {
+  // A rolled-back import has consumed sequence numbers, and random words rely on few gaps.
+  await sql`
+    select setval('words_sequence_number_seq', coalesce(max(sequence_number), 0) + 1, false) from words
+  `.execute(transaction);
   // refreshWordSummaries replaces the placeholder class.
   const { rows } = await sql<{ id: string }>`
     insert into words (${words.columnNames}, class)

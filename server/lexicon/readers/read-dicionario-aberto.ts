@@ -56,7 +56,10 @@ function parseEntries(xml: string): HistoricalEntry[] {
 
   const closeHandlers: Record<string, () => void> = {
     orth: () => {
-      entries.push({ lemma: cleanLemma(text).toLowerCase(), senses: [] });
+      entries.push({
+        lemma: cleanLemma(text.replace("!", "").replace("...", "-")).toLowerCase(),
+        senses: [],
+      });
       grammar = parseGrammar("");
     },
     gramGrp: () => {

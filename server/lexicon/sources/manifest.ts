@@ -27,8 +27,8 @@ async function* streamOwnEntries(entriesDirectory: string) {
 
 export const READERS = {
   verbete: { version: 1, read: streamOwnEntries },
-  wikcionario: { version: 1, read: readWikcionario },
-  dicionarioAberto: { version: 1, read: readDicionarioAberto },
+  wikcionario: { version: 3, read: readWikcionario },
+  dicionarioAberto: { version: 2, read: readDicionarioAberto },
   tatoeba: { version: 1, read: readTatoeba },
   ptlkb: { version: 1, read: readPtlkb },
   morphynet: { version: 1, read: readMorphynet },

@@ -46,3 +46,17 @@ test("unpublishes a word whose only definition is hidden", async () => {
 
   expect(await refreshAndReadWord("sigilo")).toMatchObject({ is_published: false, gloss: "" });
 });
+
+test("removes a hidden definition from the gloss of a word that refers to it", async () => {
+  const { database, pool } = testDatabase;
+  await insertWord(database, "mofo", ["Texto impróprio."]);
+  await insertWord(database, "bolor", ["O mesmo que mofo."]);
+  await pool.query("update definitions set reference_word_id = 'mofo' where word_id = 'bolor'");
+  expect((await refreshAndReadWord("bolor")).gloss).toBe("O mesmo que mofo. Texto impróprio.");
+
+  await pool.query("update definitions set status = 'hidden' where word_id = 'mofo'");
+  await refreshAndReadWord("mofo");
+
+  const { rows } = await pool.query("select gloss from words where id = 'bolor'");
+  expect(rows).toEqual([{ gloss: "O mesmo que mofo." }]);
+});

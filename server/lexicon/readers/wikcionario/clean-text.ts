@@ -1,11 +1,11 @@
-import upperFirst from "lodash/upperFirst";
-
 import { cleanText } from "../../../../contract/text";
 import { applyBrazilianAccents } from "../../../portuguese/brazilian-accents";
 import { mapLabels, splitTag } from "./labels";
 
+type TextRule = [pattern: RegExp, replacement: string];
+
 /** Applied in order to every text of a record. */
-const MARKUP_RULES: [pattern: RegExp, replacement: string][] = [
+const MARKUP_RULES: TextRule[] = [
   [/[\p{Cc}\p{Cs}]/gu, " "],
   [/\S+ \^\(\(português europeu\)\) ou /g, ""],
   [/ ou \S+ \^\(\(português europeu\)\)/g, ""],
@@ -13,30 +13,55 @@ const MARKUP_RULES: [pattern: RegExp, replacement: string][] = [
   [/ ?⁽.*?⁾/g, ""],
   [/(?<=\p{L}{3})[¹²³⁴]/gu, ""],
   [/ ?[[(]datação[^\])]*[\])]/gi, ""],
-  [/ ?#[*:].*$/, ""],
+  [/ ?(#[*:]|\|\|).*$/, ""],
   [/\[\[|\]\]|\{\{.*?\}\}|'{2,}| ?\(\s*\)/g, ""],
   [/^[\s:*#,.;}\-–—]+(?=\s|\p{Lu})|^[:*#]+/u, ""],
   [/ +(?=[,;.:](\s|$))/g, ""],
+];
+
+const GLOSS_RULES: TextRule[] = [
+  [/ \[[^\]]*\]\.?$/, ""],
+  [/^\[.\] /, ""],
+  [/(?<= )\[(\p{L}{3}[^\]]*)\]/gu, "($1)"],
+  // Respelling leaves "incómodo/incômodo" as the same word twice.
+  [/(?<!\p{L})(\p{L}+)(?:\/| ou )\1(?!\p{L})/gu, "$1"],
+  [/ ?\.{3,}/g, "…"],
+  [/(\.\.|[\s:;,]+)$/, ""],
+];
+
+const ETYMOLOGY_RULES: TextRule[] = [
+  [/\(Morfologia\)[ :]*|Morfologia: */gi, ""],
+  [/[ :*]*Datação:.*$/i, ""],
+  [/( [a-z]{2,3}:\p{L}\S*)+$/u, ""],
+  [/(?<=^| )[:*]+(?=\p{Lu}| )/gu, ""],
+  [/^(?=\S+ \+)/, "De "],
+  // Keeps the first sentences of an essay.
+  [/^(.{300,}?\p{L}{4}\.) \p{Lu}.*$/u, "$1"],
 ];
 
 const LEADING_PARENTHESIS = /^\(([^()]+)\)[:,]? */;
 const EDITORIAL_TAG =
   /^(derivação|diacronismo|estatística|regionalismo|uso|por ext|(in)?transitivo)/;
 
+function applyRules(text: string, rules: TextRule[]): string {
+  return cleanText(rules.reduce((result, rule) => result.replace(...rule), text));
+}
+
 export function removeMarkup(text: string): string {
-  const plainText = MARKUP_RULES.reduce((result, rule) => result.replace(...rule), text);
-  return cleanText(plainText);
+  return applyRules(text, MARKUP_RULES);
 }
 
 /** Returns `text` with an uppercase first letter and final punctuation. */
 export function formatSentence(text: string): string {
-  const sentence = upperFirst(text.replace(/[\s:;,]+$/, ""));
+  const sentence = text
+    .replace(/[\s:;,]+$/, "")
+    .replace(/^[("“]?\p{Script=Latin}/u, (start) => start.toUpperCase());
   return /[.!?…]["”»]?$/.test(sentence) ? sentence : `${sentence}.`;
 }
 
 /** Cleans a gloss, and moves labels written at its start, such as "(Uso: informal)", to `tags`. */
 export function parseGloss(gloss: string): { text: string; tags: string[] } {
-  const text = applyBrazilianAccents(removeMarkup(gloss)).replace(/[\s:;,]+$/, "");
+  const text = applyRules(applyBrazilianAccents(removeMarkup(gloss)), GLOSS_RULES);
   const [prefix = "", tagList] = LEADING_PARENTHESIS.exec(text) ?? [];
   const tags = tagList ? splitTag(tagList) : [];
   if (mapLabels(tags).length === 0 && !tags.some((tag) => EDITORIAL_TAG.test(tag))) {
@@ -48,9 +73,9 @@ export function parseGloss(gloss: string): { text: string; tags: string[] } {
 
 export function cleanEtymology(paragraphs: string[]): string | null {
   const text = paragraphs
-    .map((paragraph) => removeMarkup(removeMarkup(paragraph).replace(/^\(Morfologia\) */i, "")))
+    .map((paragraph) => applyRules(removeMarkup(paragraph), ETYMOLOGY_RULES))
     .filter((paragraph) => /\p{L}{2}/u.test(paragraph))
-    .map((paragraph) => formatSentence(paragraph.replace(/^(?=\S+ \+)/, "De ")))
+    .map(formatSentence)
     .join(" ");
   return text || null;
 }

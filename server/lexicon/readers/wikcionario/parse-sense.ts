@@ -1,21 +1,13 @@
 import type { WordClass } from "../../../../contract/grammar";
-import { EXAMPLE_LENGTH } from "../../../../contract/limits";
 import { applyBrazilianAccents } from "../../../portuguese/brazilian-accents";
-import { formatSentence, parseGloss, removeMarkup } from "./clean-text";
+import { isSpellingVariant } from "../../../portuguese/spelling-variants";
+import { chooseExample } from "./choose-example";
+import { formatSentence, parseGloss } from "./clean-text";
 import { isProvincial, listTags, mapLabels } from "./labels";
 import { isVerbFormGloss, parsePointer, type Pointer } from "./pointers";
 import type { RawSense, WikcionarioForm, WikcionarioSense } from "./types";
 
 const SEE_INSTRUCTION = /^(vide|ver|veja|mesmo que):? /i;
-
-function chooseExample({ examples = [] }: RawSense) {
-  const example = examples
-    .map(({ text = "", ref = "" }) => ({ text: removeMarkup(text), credit: removeMarkup(ref) }))
-    .find(({ text }) => text.includes(" ") && text.length < EXAMPLE_LENGTH.max);
-  return (
-    example && { example: formatSentence(example.text), exampleCredit: example.credit || undefined }
-  );
-}
 
 function getRestriction(tags: string[]): WikcionarioSense["restriction"] {
   if (tags.includes("demonym")) {
@@ -28,7 +20,7 @@ function createForm(word: string, wordClass: WordClass, { target, reason }: Poin
   if (!reason) {
     return undefined;
   }
-  const form = reason.endsWith("-spelling") ? word : applyBrazilianAccents(word);
+  const form = isSpellingVariant({ reason }) ? word : applyBrazilianAccents(word);
   return { kind: "form", form, lemma: target, class: wordClass, reason } as const;
 }
 
@@ -56,7 +48,7 @@ export function parseSense(
     labels: mapLabels(tags),
     reference: pointer?.target,
     restriction: getRestriction(tags),
-    ...chooseExample(rawSense),
+    ...chooseExample(rawSense, word),
   };
   return { sense, form };
 }

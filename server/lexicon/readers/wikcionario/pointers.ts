@@ -66,6 +66,7 @@ export function parsePointer(word: string, wordClass: WordClass, text: string): 
     return null;
   }
   const reason = classifySpellingVariant(word, target);
-  const isVerbal = wordClass === "verbo" || wordClass === "expressão";
+  const isVerbal =
+    wordClass === "verbo" || (wordClass === "expressão" && /^\S+[aei]r(-se)? /.test(word));
   return synonym || reason || !isVerbal ? { target: cleanLemma(target), reason } : null;
 }

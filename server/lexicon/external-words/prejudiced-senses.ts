@@ -9,7 +9,7 @@ const WORD_FROM_GROUP_NAME =
 const DISPARAGING_WORD =
   /\b(bocal|bocais|estupid|avar[eo]|usurari|velhac|trapac|desprezivel|ordinari[oa]\b|reles|burla|grosseir|selvage|barbar|feroz)/;
 const DISPARAGING_STATEMENT =
-  /\b(racas? inferior|(povos?|tribos?|tribus?|nacao|cabildas?|hordas?) (de )?(selvage|barbar)|selvagens d[aeo]|vicio contra a natureza|pecado (sensual )?contra a natureza|pederast|sodomit|[ae]feminad|mulher (de maus costumes|desprezivel|reles|devassa|dissoluta|de ma nota|(muito )?feia))/;
+  /\b(racas? inferior|(povos?|tribos?|tribus?|nacao|cabildas?|hordas?) (de )?(selvage|barbar)|(d?os|alguns|pelos) selvagens|selvagens d[aeo]|cafreal|chusma de (pret|negr)os|vicio contra a natureza|pecado (sensual )?contra a natureza|pederast|sodomit|[ae]feminad|mulher (de maus costumes|desprezivel|reles|devassa|dissoluta|de ma nota|mal comportada|de baixa|(muito )?feia))/;
 const DISPARAGING_USAGE = /deprec|chul|pleb|burl|fig|fam|pop/i;
 
 /** Tells whether `sense` of `lemma` disparages an ethnic, religious or sexual group, or women. */
