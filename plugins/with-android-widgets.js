@@ -46,7 +46,7 @@ function withAndroidWidgets(config) {
       label: `@string/${kind}_widget_title`,
       description: `@string/${kind}_widget_description`,
       previewImage: `./assets/widget-${kind}.png`,
-      // Two cells by two is the small size, and any wider one is the medium size.
+      // Two cells by two. The layout switches to the medium size by the width.
       minWidth: "110dp",
       minHeight: "110dp",
       targetCellWidth: DEFAULT_COLUMN_COUNTS[kind],

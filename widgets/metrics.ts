@@ -8,6 +8,8 @@ export const WIDGET_METRICS = {
   titleFontSize: 11,
   titleLetterSpacing: 0.8,
   classFontSize: 13,
+  /** In letters. A longer lemma needs the whole line. */
+  maxLemmaLengthWithClass: 14,
   small: { lemmaFontSize: 22, bodyFontSize: 13 },
   medium: { lemmaFontSize: 28, bodyFontSize: 15 },
 };

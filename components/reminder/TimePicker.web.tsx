@@ -31,6 +31,7 @@ export function TimePicker({ label, time, onChange }: TimePickerProps) {
 
 const INPUT_STYLE = {
   height: MIN_TOUCH_SIZE,
+  margin: `${SPACING.small}px 0`,
   padding: `0 ${SPACING.medium}px`,
   border: "none",
   borderRadius: RADIUS.tile,

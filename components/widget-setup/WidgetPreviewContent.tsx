@@ -34,6 +34,7 @@ export function WidgetPreviewContent({ content, frame }: WidgetPreviewContentPro
           </UnscaledText>
         )}
       </View>
+      <View style={styles.spacer} />
       {content.word && (
         <View style={styles.lemmaRow}>
           <UnscaledText
@@ -67,6 +68,7 @@ export function WidgetPreviewContent({ content, frame }: WidgetPreviewContentPro
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", gap: inlineGap, height: iconSize },
   title: { letterSpacing: titleLetterSpacing, textTransform: "uppercase" },
+  spacer: { flex: 1 },
   lemmaRow: { flexDirection: "row", alignItems: "baseline", gap: inlineGap },
   lemma: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ export const widgets = {
   day: { title: "Palavra do dia", description: "Uma palavra nova para descobrir todo dia." },
   random: { title: "Palavra aleatória", description: "Uma palavra ao acaso a cada 6 horas." },
   empty: "Abra o app para carregar as palavras.",
-  randomSection: "Palavra aleatória · a cada {{hours}} horas",
+  randomSection: "Palavra aleatória · a cada 6 horas",
   howToAdd: "Como adicionar",
   steps: {
     hold: "Toque e segure a tela inicial.",

@@ -33,3 +33,10 @@ test.each([
 ])("a frame with %j fits %i lines of gloss", (frame, expectedLineCount) => {
   expect(computeLayout("cafuné", frame).body.lineCount).toBe(expectedLineCount);
 });
+
+test.each([
+  ["cafuné", true],
+  ["otorrinolaringologista", false],
+])("in the medium size, %s has room for its class: %s", (lemma, expected) => {
+  expect(computeLayout(lemma, { width: 338 }).hasClass).toBe(expected);
+});

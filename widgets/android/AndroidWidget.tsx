@@ -44,6 +44,7 @@ export function AndroidWidget({ content, frame, theme }: AndroidWidgetProps) {
           />
         )}
       </FlexWidget>
+      <FlexWidget style={styles.spacer} />
       {content.word && (
         <FlexWidget style={styles.row}>
           <UnscaledText
@@ -76,6 +77,7 @@ const styles = {
     borderRadius: WIDGET_METRICS.cornerRadius,
   },
   header: { flexDirection: "row", alignItems: "center", flexGap: WIDGET_METRICS.inlineGap },
+  spacer: { flex: 1 },
   // A horizontal LinearLayout aligns its texts on their baseline.
   row: { flexDirection: "row", flexGap: WIDGET_METRICS.inlineGap },
   dice: { width: WIDGET_METRICS.iconSize, height: WIDGET_METRICS.iconSize },

@@ -1,4 +1,4 @@
-import { HStack, Image, Text, VStack } from "@expo/ui/swift-ui";
+import { HStack, Image, Spacer, Text, VStack } from "@expo/ui/swift-ui";
 import {
   accessibilityElement,
   accessibilityLabel,
@@ -75,11 +75,13 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   const bodyModifiers = [
     font({ family: "SourceSerif4-Regular", size: bodyFontSize }),
     foregroundStyle(colors.muted),
+    // The body takes the height that the title and lemma leave, and the spacer takes the rest.
+    layoutPriority(1),
   ];
 
   return (
     <VStack alignment="leading" spacing={0} modifiers={rootModifiers}>
-      <HStack spacing={metrics.inlineGap}>
+      <HStack spacing={metrics.inlineGap} modifiers={[layoutPriority(2)]}>
         {content.kind === "random" && (
           <Image systemName="die.face.5" size={metrics.iconSize} color={colors.accent} />
         )}
@@ -87,14 +89,17 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
           <Text modifiers={titleModifiers}>{content.title.toUpperCase()}</Text>
         )}
       </HStack>
+      <Spacer minLength={0} />
       {content.word && (
         <HStack
           alignment="firstTextBaseline"
           spacing={metrics.inlineGap}
-          modifiers={[layoutPriority(1)]}
+          modifiers={[layoutPriority(2)]}
         >
           <Text modifiers={lemmaModifiers}>{content.word.lemma}</Text>
-          {isMedium && <Text modifiers={classModifiers}>{content.word.classAbbreviation}</Text>}
+          {isMedium && content.word.lemma.length <= metrics.maxLemmaLengthWithClass && (
+            <Text modifiers={classModifiers}>{content.word.classAbbreviation}</Text>
+          )}
         </HStack>
       )}
       <Text modifiers={bodyModifiers}>{content.body}</Text>

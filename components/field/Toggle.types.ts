@@ -1,0 +1,1 @@
+export type ToggleProps = { label: string; isOn: boolean; onChange: (isOn: boolean) => void };
