@@ -10,7 +10,9 @@ export const suggestQuerySchema = z.object({ q: createTextSchema(SEARCH_LENGTH) 
 
 export const suggestionSchema = wordSummarySchema.extend({
   match: z.enum(["exact", "form", "prefix", "expression", "correction"]),
-  formNote: formNoteSchema.nullable().describe('Set when `match` is "form".'),
+  formNote: formNoteSchema
+    .nullable()
+    .describe("Set when the word was found through one of its forms."),
   isExternal: z.boolean().describe("Only the external dictionary of 1913 defines this word."),
 });
 export type Suggestion = z.infer<typeof suggestionSchema>;

@@ -12,13 +12,15 @@ export type Match = Candidate & { score: number };
 /** How much likelier a word is when it was typed in full than when only its start was. */
 export const WHOLE_WORD_FACTOR = 1000;
 
-/** Corrections differ from `query` by definition, so only their score ranks them. */
 function lacksTypedMarks(query: SearchQuery, match: Match): boolean {
-  return (
-    query.hasMarks &&
-    match.lookup !== "correction" &&
-    !keepsTypedMarks(query, getMatchedText(match))
-  );
+  // A correction differs from the query by definition, so only its score ranks it.
+  if (!query.hasMarks || match.lookup === "correction") {
+    return false;
+  }
+  if (match.lookup === "expression") {
+    return !match.id.includes(query.spelling);
+  }
+  return !keepsTypedMarks(query, getMatchedText(match));
 }
 
 /**
