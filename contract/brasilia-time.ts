@@ -1,23 +1,14 @@
-import { TZDateMini } from "@date-fns/tz/date/mini";
-
-const BRASILIA_TIME_ZONE = "America/Sao_Paulo";
+// Brasília is UTC-3 all year. A zone name would need Intl polyfills on Hermes.
+const BRASILIA_OFFSET_MS = -3 * 60 * 60 * 1000;
 
 /** Returns the calendar date (YYYY-MM-DD) in Brasília at `instant`. */
 export function getBrasiliaDate(instant: Date): string {
-  const zoned = new TZDateMini(instant, BRASILIA_TIME_ZONE);
-  return formatUtcDate(new Date(Date.UTC(zoned.getFullYear(), zoned.getMonth(), zoned.getDate())));
+  return formatUtcDate(new Date(instant.getTime() + BRASILIA_OFFSET_MS));
 }
 
 /** Returns the instant at which `date` (YYYY-MM-DD) starts in Brasília. */
 export function getBrasiliaMidnight(date: string): Date {
-  const utcDate = new Date(date);
-  const zoned = new TZDateMini(
-    utcDate.getUTCFullYear(),
-    utcDate.getUTCMonth(),
-    utcDate.getUTCDate(),
-    BRASILIA_TIME_ZONE,
-  );
-  return new Date(zoned.getTime());
+  return new Date(Date.parse(date) - BRASILIA_OFFSET_MS);
 }
 
 /** Adds `dayCount` days to `date` (YYYY-MM-DD), independently of the system time zone. */
