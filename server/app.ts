@@ -27,6 +27,7 @@ import { createResponseCache } from "./http/response-cache";
 import { registerModerationRoutes } from "./moderation/routes";
 import { registerPickMaintenance } from "./picks/pick-maintenance";
 import { registerPickRoutes } from "./picks/routes";
+import { registerReverseRoutes } from "./reverse/routes";
 import { registerSearchRoutes } from "./search/routes";
 import { DICTIONARY_CHANNEL } from "./words/refresh-words";
 import { registerWordRoutes } from "./words/routes";
@@ -71,6 +72,7 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
   registerPickRoutes(api, context);
   registerPickMaintenance(api, context);
   registerSearchRoutes(api, context);
+  registerReverseRoutes(api, context);
 
   api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () =>
     api.swagger(),
