@@ -15,9 +15,7 @@ export function usePicks(): UseQueryResult<Picks> {
   );
 }
 
-export type CurrentPicks = Omit<Picks, "upcoming">;
-
 /** Returns the picks scheduled for `date`, or the closest ones if the schedule does not cover it. */
-export function selectCurrentPicks(picks: Picks, date: string): CurrentPicks {
+export function selectCurrentPicks(picks: Picks, date: string): Omit<Picks, "upcoming"> {
   return { ...picks, ...findLast(picks.upcoming, (scheduled) => scheduled.date <= date) };
 }

@@ -9,6 +9,6 @@ export async function setAppState(appState: AppStateStatus) {
   const activeCalls = calls.filter(
     (_, index) => results[index].value.remove.mock.calls.length === 0,
   );
-  act(() => activeCalls.forEach(([, listener]) => listener(appState)));
+  await act(async () => activeCalls.forEach(([, listener]) => listener(appState)));
   await settleApp();
 }

@@ -23,7 +23,7 @@ const ADD_CAFUNE = "Adicionar “cafuné” às favoritas";
 function listVisibleLemmas(): string[] {
   return screen
     .UNSAFE_queryAllByType(FavouriteRow)
-    .map((row) => row.props.favourite.word.lemma)
+    .map((row): string => row.props.favourite.word.lemma)
     .sort();
 }
 
