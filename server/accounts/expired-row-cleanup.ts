@@ -1,3 +1,5 @@
+import { clearInterval, setInterval } from "node:timers";
+
 import { getBrasiliaDate } from "../../contract/brasilia-time";
 import type { Api, ServerContext } from "../context";
 import type { Database } from "../database/connection";
