@@ -1,5 +1,3 @@
-import { clearInterval, setInterval } from "node:timers";
-
 import { getBrasiliaDate } from "../../contract/brasilia-time";
 import type { Api, ServerContext } from "../context";
 import type { Database } from "../database/connection";
@@ -20,6 +18,5 @@ export function registerExpiredRowCleanup(api: Api, { database, clock }: ServerC
       api.log.error(error, "Deleting expired rows failed"),
     );
   }, CLEANUP_INTERVAL_MS);
-  timer.unref();
   api.addHook("onClose", async () => clearInterval(timer));
 }
