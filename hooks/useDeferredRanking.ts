@@ -6,7 +6,7 @@ import type { Definition } from "../contract/definitions";
 import { rankDefinitions, type DefinitionRanking } from "../services/definition-ranking";
 import { useVoteStore } from "../stores/vote-store";
 
-export const REORDER_DELAY_MS = 1500;
+export const REORDER_DELAY_MS = 2000;
 
 /** Returns the ranking of `definitions`, updated only after REORDER_DELAY_MS without a vote. */
 export function useDeferredRanking(definitions: Definition[]): DefinitionRanking {

@@ -1,13 +1,14 @@
 import { keepPreviousData, queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
 
+import { SUGGESTION_MIN_LENGTH } from "../contract/limits";
 import { openWord } from "../services/navigation";
 import type { RequestApi } from "../stores/request-api";
 import { useDebouncedValue } from "./useDebouncedValue";
 import { useServices } from "./useServices";
 import { useWordNavigation } from "./useWordNavigation";
 
-export const SUGGESTION_DEBOUNCE_MS = 60;
+export const SUGGESTION_DEBOUNCE_MS = 50;
 
 function getSuggestionOptions(requestApi: RequestApi, query: string) {
   return queryOptions({
@@ -47,7 +48,8 @@ export function useOpenBestMatch() {
   }
 
   return async function openBestMatch(query: string) {
-    const bestMatch = await findBestMatch(query);
+    // A single letter shows no suggestions, so it stands for a whole word, never a prefix.
+    const bestMatch = query.length >= SUGGESTION_MIN_LENGTH && (await findBestMatch(query));
     if (!navigation.isFocused()) {
       return;
     }

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,7 +21,11 @@ type DefinitionCardProps = {
   isLeader?: boolean;
 };
 
-export function DefinitionCard({ isLeader = false, ...contentProps }: DefinitionCardProps) {
+// Memoized because each confirmed vote replaces the entry.
+export const DefinitionCard = memo(function DefinitionCard({
+  isLeader = false,
+  ...contentProps
+}: DefinitionCardProps) {
   const { t } = useTranslation("word");
   const userId = useCurrentUserId();
   const { definition } = contentProps;
@@ -52,7 +57,7 @@ export function DefinitionCard({ isLeader = false, ...contentProps }: Definition
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingBottom: SPACING.medium },

@@ -3,7 +3,7 @@ import sortBy from "lodash/sortBy";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Animated, { LinearTransition } from "react-native-reanimated";
+import Animated, { Easing, LinearTransition } from "react-native-reanimated";
 
 import { CARD_GAP } from "../../constants/layout";
 import type { Definition } from "../../contract/definitions";
@@ -13,7 +13,8 @@ import { TextButton } from "../button/TextButton";
 import { DefinitionCard } from "./DefinitionCard";
 
 const COLLAPSED_DEFINITION_COUNT = 5;
-const REORDER_TRANSITION = LinearTransition.duration(350);
+const FIRST_RENDER_CARD_COUNT = 2;
+const REORDER_TRANSITION = LinearTransition.duration(400).easing(Easing.bezier(0.4, 0, 0.2, 1));
 
 /** A definition that is not yet in `orderedIds` goes last. */
 function sortByIds(definitions: Definition[], orderedIds: string[]): Definition[] {
@@ -21,7 +22,9 @@ function sortByIds(definitions: Definition[], orderedIds: string[]): Definition[
   return sortBy(definitions, ({ id }) => indexById.get(id) ?? Infinity);
 }
 
-export function DefinitionList({ entry }: { entry: WordEntry }) {
+type DefinitionListProps = { entry: WordEntry; isFirstRender: boolean };
+
+export function DefinitionList({ entry, isFirstRender }: DefinitionListProps) {
   const { t } = useTranslation("word");
   const [isExpanded, setIsExpanded] = useState(false);
   const { orderedIds, leaderId } = useDeferredRanking(entry.definitions);
@@ -31,9 +34,10 @@ export function DefinitionList({ entry }: { entry: WordEntry }) {
   );
   const visible = isExpanded ? published : published.slice(0, COLLAPSED_DEFINITION_COUNT);
   const remainingCount = published.length - visible.length;
+  const cardCount = isFirstRender ? FIRST_RENDER_CARD_COUNT : Infinity;
   return (
     <View style={styles.list}>
-      {[...visible, ...pending].map((definition) => (
+      {[...visible, ...pending].slice(0, cardCount).map((definition) => (
         <Animated.View key={definition.id} layout={REORDER_TRANSITION}>
           <DefinitionCard
             definition={definition}
@@ -43,7 +47,7 @@ export function DefinitionList({ entry }: { entry: WordEntry }) {
           />
         </Animated.View>
       ))}
-      {remainingCount > 0 && (
+      {remainingCount > 0 && !isFirstRender && (
         <TextButton
           label={t("definitions.showMore", { count: remainingCount })}
           onPress={() => setIsExpanded(true)}

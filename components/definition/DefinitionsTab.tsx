@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { WordEntry } from "../../contract/words";
@@ -9,11 +10,10 @@ import { DefinitionList } from "./DefinitionList";
 import { SentenceList } from "./SentenceList";
 import { SourceList } from "./SourceList";
 
-export function DefinitionsTab({ entry }: { entry: WordEntry }) {
+function EntryDetails({ entry }: { entry: WordEntry }) {
   const { t } = useTranslation("word");
   return (
     <>
-      <DefinitionList entry={entry} />
       <AddDefinitionButton wordId={entry.id} />
       {entry.sentences.length > 0 && (
         <SentenceList sentences={entry.sentences} exampleForms={entry.exampleForms} />
@@ -27,6 +27,17 @@ export function DefinitionsTab({ entry }: { entry: WordEntry }) {
         </>
       )}
       <SourceList entry={entry} />
+    </>
+  );
+}
+
+export function DefinitionsTab({ entry }: { entry: WordEntry }) {
+  // The first render delays the screen transition, so it mounts only the top cards.
+  const isFirstRender = useDeferredValue(false, true);
+  return (
+    <>
+      <DefinitionList entry={entry} isFirstRender={isFirstRender} />
+      {!isFirstRender && <EntryDetails entry={entry} />}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DESCRIPTION_LENGTH } from "../../contract/limits";
@@ -16,7 +16,8 @@ import { SearchIntro } from "./SearchIntro";
 
 const SKELETON_ROW_COUNT = 5;
 
-function MatchList({ words }: { words: ReverseMatch[] }) {
+// Memoized so that a keystroke does not render up to 50 rows.
+const MatchList = memo(function MatchList({ words }: { words: ReverseMatch[] }) {
   return (
     <RowGroup>
       {words.map((word) => (
@@ -31,7 +32,7 @@ function MatchList({ words }: { words: ReverseMatch[] }) {
       ))}
     </RowGroup>
   );
-}
+});
 
 type ReverseResultsProps = {
   description: string;

@@ -8,7 +8,7 @@ import { PORTUGUESE_LANGUAGE_PROPS } from "../text/AppText";
 import type { SearchMode } from "./SearchBar";
 
 const EXAMPLE_QUERIES = {
-  word: ["coracao", "anões", "fomos", "excessão", "mico"],
+  word: ["coracao", "pães", "fomos", "caxorro", "mico"],
   reverse: [
     "carinho feito no cabelo",
     "cheiro de terra molhada",

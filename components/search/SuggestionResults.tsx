@@ -1,3 +1,4 @@
+import { memo } from "react";
 import partition from "lodash/partition";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -16,7 +17,14 @@ import { CachedMatches } from "./CachedMatches";
 
 const SKELETON_ROW_COUNT = 4;
 
-function SuggestionList({ query, words }: { query: string; words: Suggestion[] }) {
+// Memoized because its parent renders three times per keystroke.
+const SuggestionList = memo(function SuggestionList({
+  query,
+  words,
+}: {
+  query: string;
+  words: Suggestion[];
+}) {
   const { t } = useTranslation("search");
   const [corrections, matches] = partition(words, ({ match }) => match === "correction");
   const isQueryKnown = words.some(({ match }) => match === "exact" || match === "form");
@@ -34,7 +42,7 @@ function SuggestionList({ query, words }: { query: string; words: Suggestion[] }
       )}
     </>
   );
-}
+});
 
 type SuggestionResultsProps = { query: string; onSearchByMeaning: () => void };
 

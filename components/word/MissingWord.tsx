@@ -1,5 +1,7 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
+import { SPACING } from "../../constants/layout";
 import type { WordNotFound } from "../../contract/words";
 import { SectionHeader } from "../card/SectionHeader";
 import { Card } from "../card/Card";
@@ -21,7 +23,9 @@ export function MissingWord({ wordId, details }: { wordId: string; details: Word
         <AppText role="heading" aria-level={2} variant="rowTitle">
           {t("title")}
         </AppText>
-        <AppText color="muted">{t("message")}</AppText>
+        <AppText color="muted" style={styles.message}>
+          {t("message")}
+        </AppText>
         <AddDefinitionButton wordId={wordId} />
       </Card>
       {pendingDefinitions.length > 0 && <SectionHeader title={t("proposals")} />}
@@ -38,3 +42,7 @@ export function MissingWord({ wordId, details }: { wordId: string; details: Word
     </ScreenScrollView>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { marginTop: -SPACING.tiny, marginBottom: SPACING.small },
+});
