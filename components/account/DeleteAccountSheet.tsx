@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDeleteAccount } from "../../hooks/useSignOut";
+import { useDeleteAccount } from "../../hooks/useDeleteAccount";
 import { getErrorMessage } from "../../services/api-errors";
 import { Checkbox } from "../field/Checkbox";
 import { FieldError } from "../field/FieldError";

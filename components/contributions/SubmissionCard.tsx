@@ -21,17 +21,15 @@ export function SubmissionCard({ definition, badges, children }: SubmissionCardP
   const availableWidth = useContentWidth() - 2 * CARD_PADDING;
   const { wordId } = definition;
   return (
-    <Card role="article" style={styles.card}>
+    <Card role="article">
       <View style={styles.header}>
         <Touchable role="link" onPress={() => openWord(wordId)} style={styles.link}>
-          <View style={styles.title}>
-            <Headword variant="cardTitle" lemma={wordId} availableWidth={availableWidth} />
-            <AppText variant="note" font="italic" color="muted">
-              {t(`classes.${definition.class}`)}
-            </AppText>
-          </View>
+          <Headword variant="cardTitle" lemma={wordId} availableWidth={availableWidth} />
         </Touchable>
-        <View style={styles.badges}>
+        <View style={styles.details}>
+          <AppText variant="note" font="italic" color="muted" style={styles.wordClass}>
+            {t(`classes.${definition.class}`)}
+          </AppText>
           {badges}
           {definition.labels.map((label) => (
             <Badge key={label} label={t(`labels.${label}`)} />
@@ -48,19 +46,22 @@ export function SubmissionCard({ definition, badges, children }: SubmissionCardP
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: SPACING.small },
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: SPACING.small,
   },
-  link: { flexGrow: 1, maxWidth: "100%" },
-  title: {
+  // The margin cancels the padding, which only enlarges the target.
+  link: { maxWidth: "100%", paddingVertical: SPACING.small, marginVertical: -SPACING.small },
+  details: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "baseline",
-    columnGap: SPACING.small,
+    flexGrow: 1,
+    alignItems: "center",
+    gap: 6,
+    maxWidth: "100%",
+    paddingTop: SPACING.tiny,
   },
-  badges: { flexDirection: "row", flexWrap: "wrap", flexShrink: 1, gap: 6 },
+  wordClass: { flexGrow: 1 },
 });

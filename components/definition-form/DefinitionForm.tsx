@@ -1,8 +1,7 @@
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View, type TextInput } from "react-native";
+import { Keyboard, StyleSheet, type TextInput } from "react-native";
 
-import { SPACING } from "../../constants/layout";
 import type { Definition } from "../../contract/definitions";
 import { DEFINITION_LENGTH, EXAMPLE_LENGTH } from "../../contract/limits";
 import { useContentWidth } from "../../hooks/useContentWidth";
@@ -51,7 +50,14 @@ export function DefinitionForm({
 
   return (
     <>
-      <ScreenHeader hasBackButton>
+      <ScreenHeader
+        hasBackButton
+        customTitle={
+          <AppText role="heading" font="semibold" maxFontSizeMultiplier={1.4}>
+            {t(`${mode}.title`)}
+          </AppText>
+        }
+      >
         <Button
           label={t(`${mode}.submit`)}
           isBusy={form.isSaving}
@@ -59,40 +65,33 @@ export function DefinitionForm({
         />
       </ScreenHeader>
       <ScreenScrollView>
-        <View accessible role="heading">
-          <AppText variant="section" color="muted">
-            {t(`${mode}.title`)}
-          </AppText>
-          <Headword lemma={wordId} availableWidth={contentWidth} />
-        </View>
-        <View style={styles.fields}>
-          <TextField
-            ref={textInputRef}
-            multiline
-            label={t("text.label")}
-            placeholder={t("text.placeholder")}
-            characterLimit={DEFINITION_LENGTH.max}
-            value={values.text}
-            error={errors.text}
-            onChangeText={(text) => setField("text", text)}
-            style={styles.textInput}
-          />
-          <TextField
-            ref={exampleInputRef}
-            multiline
-            label={t("example.label")}
-            placeholder={t("example.placeholder")}
-            characterLimit={EXAMPLE_LENGTH.max}
-            value={values.example}
-            error={errors.example}
-            onChangeText={(example) => setField("example", example)}
-          />
-          <ClassPicker
-            value={values.class}
-            error={errors.class}
-            onChange={(wordClass) => setField("class", wordClass)}
-          />
-        </View>
+        <Headword lemma={wordId} availableWidth={contentWidth} />
+        <TextField
+          ref={textInputRef}
+          multiline
+          label={t("text.label")}
+          placeholder={t("text.placeholder")}
+          characterLimit={DEFINITION_LENGTH.max}
+          value={values.text}
+          error={errors.text}
+          onChangeText={(text) => setField("text", text)}
+          style={styles.textInput}
+        />
+        <TextField
+          ref={exampleInputRef}
+          multiline
+          label={t("example.label")}
+          placeholder={t("example.placeholder")}
+          characterLimit={EXAMPLE_LENGTH.max}
+          value={values.example}
+          error={errors.example}
+          onChangeText={(example) => setField("example", example)}
+        />
+        <ClassPicker
+          value={values.class}
+          error={errors.class}
+          onChange={(wordClass) => setField("class", wordClass)}
+        />
         <Checkbox
           label={t("isSlang")}
           isChecked={values.isSlang}
@@ -107,6 +106,5 @@ export function DefinitionForm({
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACING.margin },
   textInput: { minHeight: 104 },
 });

@@ -1,11 +1,12 @@
 import { useSegments } from "expo-router";
 import { useEffect } from "react";
-import { AccessibilityInfo, KeyboardAvoidingView, Platform, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import Animated, { FadeInDown } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { CARD_PADDING, RADIUS, SPACING, TAB_BAR_CLEARANCE } from "../../constants/layout";
 import { useColors } from "../../hooks/useColors";
+import { useIosAnnouncement } from "../../hooks/useIosAnnouncement";
 import { dismissToast, useToastStore, type Toast } from "../../stores/toast-store";
 import { Touchable } from "../button/Touchable";
 import { AppText } from "../text/AppText";
@@ -14,15 +15,12 @@ const TOAST_DURATION_MS = 5000;
 
 function ToastCard({ message, action }: Toast) {
   const colors = useColors();
+  useIosAnnouncement(message);
 
   useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === "ios") {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
     const timer = setTimeout(dismissToast, TOAST_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [message]);
+  }, []);
 
   function runAction() {
     dismissToast();

@@ -12,34 +12,25 @@ type FieldProps = {
   children: ReactNode;
 };
 
-/** Lays out a form control between its label and its error. */
+/** Lays out a form control with its label above, and its error and counter below. */
 export function Field({ label, counter, error, children }: FieldProps) {
   return (
     <View style={styles.field}>
-      <View style={styles.caption}>
-        <AppText variant="section" color="muted" style={styles.label}>
-          {label}
-        </AppText>
+      <AppText variant="section" color="muted" style={styles.label}>
+        {label}
+      </AppText>
+      {children}
+      <View style={styles.footer}>
+        <View style={styles.error}>{error !== undefined && <FieldError message={error} />}</View>
         {counter}
       </View>
-      {children}
-      {error !== undefined && (
-        <View style={styles.error}>
-          <FieldError message={error} />
-        </View>
-      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  caption: {
-    flexDirection: "row",
-    alignItems: "flex-end",
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.tiny,
-  },
-  label: { flex: 1 },
-  error: { paddingHorizontal: SPACING.tiny },
+  field: { gap: SPACING.tiny },
+  label: { paddingHorizontal: SPACING.tiny },
+  footer: { flexDirection: "row", gap: SPACING.medium, padding: SPACING.tiny, paddingTop: 0 },
+  error: { flex: 1 },
 });

@@ -6,6 +6,9 @@ import { playSelectionHaptic } from "../../services/haptics";
 import { Touchable } from "../button/Touchable";
 import { AppText } from "../text/AppText";
 
+// The remaining width lets a long label widen its segment without wrapping the row.
+const EVENLY_SHARED_WIDTH_PERCENT = 90;
+
 type SegmentedControlProps<Value> = {
   label: string;
   options: { value: Value; label: string }[];
@@ -40,7 +43,10 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => selectValue(option.value)}
-            style={[styles.segment, { minWidth: `${99 / options.length}%` }]}
+            style={[
+              styles.segment,
+              { minWidth: `${EVENLY_SHARED_WIDTH_PERCENT / options.length}%` },
+            ]}
           >
             <View style={[styles.indicator, isSelected && { backgroundColor: colors.page }]}>
               <AppText

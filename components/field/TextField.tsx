@@ -8,9 +8,6 @@ import { useColors } from "../../hooks/useColors";
 import { AppText } from "../text/AppText";
 import { Field } from "./Field";
 
-// Fits between the header and the keyboard of a small phone. Longer text scrolls inside the input.
-const MAX_MULTILINE_HEIGHT = 190;
-
 function CharacterCounter({ text, limit }: { text: string; limit: number }) {
   const characterCount = cleanText(text).length;
   return (
@@ -56,6 +53,8 @@ export function TextField({
         aria-invalid={error !== undefined}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
+        // A multiline input grows instead, so that iOS scrolls the screen to keep the caret visible.
+        scrollEnabled={false}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -80,5 +79,5 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
   },
   // A line height would misalign the text of a single-line input on iOS.
-  multilineInput: { lineHeight, maxHeight: MAX_MULTILINE_HEIGHT, textAlignVertical: "top" },
+  multilineInput: { lineHeight, textAlignVertical: "top" },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { FadeIn } from "react-native-reanimated";
 
 import { SPACING } from "../../constants/layout";
 import { AppText } from "../text/AppText";
@@ -15,18 +14,18 @@ type SignInStepProps = {
 
 export function SignInStep({ heading, message, emphasizedText, children }: SignInStepProps) {
   return (
-    <Animated.View entering={FadeIn.duration(180)} style={styles.step}>
+    <View style={styles.step}>
       <View style={styles.introduction}>
-        <AppText role="heading" aria-level={2} variant="cardTitle">
+        <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
           {heading}
         </AppText>
-        <AppText color="muted">
-          {message}
-          {emphasizedText !== undefined && <AppText font="semibold"> {emphasizedText}</AppText>}
-        </AppText>
+        <View>
+          <AppText color="muted">{message}</AppText>
+          {emphasizedText !== undefined && <AppText font="semibold">{emphasizedText}</AppText>}
+        </View>
       </View>
       {children}
-    </Animated.View>
+    </View>
   );
 }
 

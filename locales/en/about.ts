@@ -30,7 +30,7 @@ export const about = {
       frequency: "Word frequency",
       wikipron: "Pronunciation, for rhymes",
       languagetool: "List of offensive words",
-      negativas: "Words that are never featured",
+      negativas: "List of words unfit to feature",
     },
   },
   privacy: {

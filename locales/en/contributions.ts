@@ -2,7 +2,7 @@ export const contributions = {
   title: "My contributions",
   empty: {
     title: "No definitions yet",
-    message: "Open a word and tap “Add definition”. Words that are missing count too.",
+    message: "Open a word and tap “Add definition”. You can even propose a new word.",
     action: "Search for a word",
   },
   statuses: {

@@ -5,7 +5,7 @@ export const definitionForm = {
     done: "Definition sent! Everyone will see it once a moderator publishes it.",
   },
   edit: { title: "Edit definition", submit: "Save", done: "Changes saved." },
-  text: { label: "Definition", placeholder: "What it means, in your own Portuguese" },
+  text: { label: "Definition", placeholder: "What it means, in Portuguese" },
   example: { label: "Example (optional)", placeholder: "A sentence someone would say" },
   class: "Class",
   isSlang: "It’s slang",

@@ -3,7 +3,7 @@ export const signIn = {
   blockedOffline: "You can’t sign in while offline. Wait for your connection to come back.",
   signedInAs: "You’re signed in as {{name}}.",
   email: {
-    heading: "Help write Verbete",
+    heading: "Sign in to Verbete",
     message:
       "Vote for the best definitions, write your own and take your favourites to any device.",
     label: "E-mail",
@@ -25,7 +25,7 @@ export const signIn = {
   },
   link: {
     heading: "One last step",
-    message: "You’re about to sign in to Verbete as",
+    message: "You’re about to sign in as",
     submit: "Confirm and sign in",
     requestNewCode: "Ask for a new code",
     openApp: "Continue in the app",
@@ -35,8 +35,8 @@ export const signIn = {
     message: "Sign out of {{email}} to sign in as",
   },
   name: {
-    heading: "What should we call you?",
-    message: "The name appears beside your definitions. For now, you are",
+    heading: "Choose your name",
+    message: "It appears beside your definitions. For now, you are",
     skip: "Not now",
   },
 };

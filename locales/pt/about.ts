@@ -30,7 +30,7 @@ export const about = {
       frequency: "Frequência de uso",
       wikipron: "Pronúncia, para as rimas",
       languagetool: "Lista de palavras ofensivas",
-      negativas: "Palavras que ficam fora dos destaques",
+      negativas: "Lista de palavras impróprias para destaque",
     },
   },
   privacy: {

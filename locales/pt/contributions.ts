@@ -2,7 +2,8 @@ export const contributions = {
   title: "Minhas contribuições",
   empty: {
     title: "Nenhuma definição ainda",
-    message: "Abra uma palavra e toque em “Adicionar definição”. Vale também palavra que falta.",
+    message:
+      "Abra uma palavra e toque em “Adicionar definição”. Dá até para propor uma palavra nova.",
     action: "Buscar uma palavra",
   },
   statuses: {

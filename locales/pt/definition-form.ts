@@ -4,7 +4,7 @@ export const definitionForm = {
     submit: "Enviar",
     done: "Definição enviada! Ela aparece para todos depois da moderação.",
   },
-  edit: { title: "Editar a definição", submit: "Salvar", done: "Mudanças salvas." },
+  edit: { title: "Editar definição", submit: "Salvar", done: "Mudanças salvas." },
   text: { label: "Definição", placeholder: "O que significa, com as suas palavras" },
   example: { label: "Exemplo (opcional)", placeholder: "Uma frase que alguém diria" },
   class: "Classe",

@@ -3,7 +3,7 @@ export const signIn = {
   blockedOffline: "Sem conexão não dá para entrar. Espere a internet voltar.",
   signedInAs: "Você entrou como {{name}}.",
   email: {
-    heading: "Ajude a escrever o Verbete",
+    heading: "Entrar no Verbete",
     message:
       "Vote nas melhores definições, escreva as suas e leve as favoritas para qualquer aparelho.",
     label: "E-mail",
@@ -35,8 +35,8 @@ export const signIn = {
     message: "Saia de {{email}} para entrar como",
   },
   name: {
-    heading: "Como você quer assinar?",
-    message: "O nome aparece ao lado das suas definições. Por enquanto, você é",
+    heading: "Escolha seu nome",
+    message: "Ele aparece ao lado das suas definições. Por enquanto, você é",
     skip: "Agora não",
   },
 };

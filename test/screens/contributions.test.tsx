@@ -94,6 +94,14 @@ test("deletes a definition only after confirmation", async () => {
   expect(screen.getByText("Nenhuma definição ainda")).toBeOnTheScreen();
 });
 
+test("the empty state leads to Search", async () => {
+  const { view } = await openContributions();
+
+  await pressControl("Buscar uma palavra");
+
+  expect(view.getPathname()).toBe("/search");
+});
+
 test("a failed deletion shows its error in the sheet", async () => {
   const { api } = await openContributions(createContribution());
   api.handlers.deleteDefinition = () => Promise.reject(new ApiError("internal_error"));

@@ -162,6 +162,14 @@ describe("by link", () => {
     expect(screen.getByLabelText("E-mail")).toBeOnTheScreen();
   });
 
+  test("a link for the signed-in account leads home", async () => {
+    const { view } = await renderApp("/sign-in#email=member%40verbete.example&code=123456", {
+      isSignedIn: true,
+    });
+
+    expect(view.getPathname()).toBe("/");
+  });
+
   test("a link for another account requires signing out first", async () => {
     await renderApp(`/sign-in${FRAGMENT}`, { isSignedIn: true });
     expect(screen.queryByRole("button", { name: "Confirmar e entrar" })).toBeNull();
