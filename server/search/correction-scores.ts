@@ -11,7 +11,7 @@ const EDIT_PROBABILITY = 0.0005;
 const HOMOPHONE_DISTANCE_FACTOR = 0.7;
 const MAX_DISTANCE_PER_LETTER = 0.25;
 const MAX_DISTANCE = 2.5;
-/** Shorter sounds start too many words. */
+/** A shorter phonetic key starts too many words. */
 const MIN_PHONETIC_PREFIX_LENGTH = 5;
 
 /** People look up rare words far more often than they say them. */
@@ -22,26 +22,26 @@ const OTHER_ACCENT_FACTOR = 0.1;
 const ACCENTED_VOWELS = /[áâéêíóôú]/g;
 
 /** A search key with the phonetic keys that it may stand for. */
-type TypedText = { key: string; sounds: string[] };
+type TypedText = { key: string; phoneticKeys: string[] };
 
 function parseTypedText(spelling: string): TypedText {
   return {
     key: getSearchKey(spelling),
-    sounds: [getExactPhoneticKey(spelling), getPhoneticKey(spelling)],
+    phoneticKeys: [getExactPhoneticKey(spelling), getPhoneticKey(spelling)],
   };
 }
 
-/** Returns the probability that someone who misspells the word of `key` and `sound` writes `typed`. */
-function getErrorProbability(typed: TypedText, key: string, sound: string): number {
-  const factor = typed.sounds.includes(sound) ? HOMOPHONE_DISTANCE_FACTOR : 1;
+/** Returns the probability that a misspelling of the word with the given keys is `typed`. */
+function getErrorProbability(typed: TypedText, key: string, phoneticKey: string): number {
+  const factor = typed.phoneticKeys.includes(phoneticKey) ? HOMOPHONE_DISTANCE_FACTOR : 1;
   const distance = measureSpellingDistance(typed.key, key) * factor;
   const maxDistance = Math.min(MAX_DISTANCE, typed.key.length * MAX_DISTANCE_PER_LETTER);
   return distance <= maxDistance ? EDIT_PROBABILITY ** distance : 0;
 }
 
-function isPhoneticPrefix(typed: TypedText, sound: string): boolean {
-  return typed.sounds.some(
-    (prefix) => prefix.length >= MIN_PHONETIC_PREFIX_LENGTH && sound.startsWith(prefix),
+function isPhoneticPrefix(typed: TypedText, phoneticKey: string): boolean {
+  return typed.phoneticKeys.some(
+    (prefix) => prefix.length >= MIN_PHONETIC_PREFIX_LENGTH && phoneticKey.startsWith(prefix),
   );
 }
 
@@ -60,15 +60,15 @@ export function scoreCorrections(query: SearchQuery, candidates: Candidate[]): M
   const typed = parseTypedText(query.spelling);
   const singulars = listSingularKeys(query).map(parseTypedText);
   return candidates.map((candidate) => {
-    const sound = getExactPhoneticKey(getMatchedText(candidate));
+    const phoneticKey = getExactPhoneticKey(getMatchedText(candidate));
     const errorProbability = Math.max(
-      getErrorProbability(typed, candidate.key, sound),
+      getErrorProbability(typed, candidate.key, phoneticKey),
       ...singulars.map(
-        (singular) => FORM_FACTOR * getErrorProbability(singular, candidate.key, sound),
+        (singular) => FORM_FACTOR * getErrorProbability(singular, candidate.key, phoneticKey),
       ),
     );
     const likelihood =
-      WHOLE_WORD_FACTOR * errorProbability + (isPhoneticPrefix(typed, sound) ? 1 : 0);
+      WHOLE_WORD_FACTOR * errorProbability + (isPhoneticPrefix(typed, phoneticKey) ? 1 : 0);
     return {
       ...candidate,
       score: MISSPELLING_PROBABILITY * likelihood * getPriorWeight(query, candidate),

@@ -43,7 +43,7 @@ function listRShifts(key: string, index: number): string[] {
   );
 }
 
-/** Lists the search keys that one slip of the finger or of the ear would turn into `key`. */
+/** Lists the search keys that one typing or phonetic error would turn into `key`. */
 export function listNeighborKeys(key: string): string[] {
   const neighborKeys = new Set(
     range(key.length + 1).flatMap((index) => [

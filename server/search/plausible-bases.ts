@@ -50,7 +50,7 @@ function isRespelling(query: SearchQuery, base: Candidate): boolean {
   return query.key.length >= MIN_RESPELLED_LENGTH && (!base.form || base.form.frequency > 0);
 }
 
-/** `knownWords` are the headwords and stored forms that `query` or its singular is. */
+/** `knownWords` are the headwords, stored forms and external words that `query` or its singular is. */
 export function isPlausibleBase(
   query: SearchQuery,
   base: Candidate,
@@ -67,7 +67,10 @@ export function isPlausibleBase(
     case "feminine-plural":
       return !base.form && hasUnstoredForm(query, base, knownWords);
     case "diminutive":
-      return acceptsSuffix(query, base) && knownWords.every((word) => isDominant(base, word));
+      return (
+        acceptsSuffix(query, base) &&
+        knownWords.every((word) => word.isExternal || isDominant(base, word))
+      );
     case "augmentative":
       return acceptsSuffix(query, base) && knownWords.length === 0;
     case "superlative":

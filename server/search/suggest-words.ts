@@ -1,22 +1,22 @@
-import { sql } from "kysely";
-
 import type { Suggestion } from "../../contract/search";
 import type { Database } from "../database/connection";
+import { getPhoneticKey } from "../portuguese/phonetics";
 import { type Candidate, getCandidateWeight, type LookupName } from "./candidates";
-import { buildExternalLookup, selectCandidates } from "./lookups";
 import { buildCompletionLookups, scoreCompletions } from "./completions";
+import { buildDistantLookups, buildNearLookups } from "./correction-lookups";
 import { scoreCorrections } from "./correction-scores";
-import { buildDistantLookups, buildNearLookups } from "./corrections";
 import { buildExpressionLookups, scoreExpressions } from "./expressions";
 import { findExternalForms } from "./external-forms";
 import { limitMatches } from "./limit-matches";
+import { selectCandidates } from "./lookups";
 import { createSuggestion, type Match, rankMatches } from "./matches";
 import { parseSearchQuery, type SearchQuery } from "./search-query";
 import { buildWholeWordLookups, scoreWholeWords } from "./whole-words";
 
 /** Per million words. A text that leads to a word this common is not taken for a misspelling. */
 const COMMON_WORD_WEIGHT = 3;
-const CORRECTABLE_KEY = /[a-z]{3}/;
+/** A shorter text is near too many words to be corrected. */
+const MIN_PHONETIC_KEY_LENGTH = 3;
 const SURROUNDING_PUNCTUATION = /^\p{P}+|\p{P}+$/gu;
 
 function scoreCandidates(query: SearchQuery, candidates: Candidate[]): Match[] {
@@ -32,7 +32,6 @@ function scoreCandidates(query: SearchQuery, candidates: Candidate[]): Match[] {
 async function findLiteralMatches(database: Database, query: SearchQuery): Promise<Match[]> {
   const candidates = await selectCandidates(database, [
     ...buildWholeWordLookups(query),
-    buildExternalLookup("whole", sql`search_key = ${query.key}`),
     ...buildCompletionLookups(query),
     ...buildExpressionLookups(query, "complete"),
   ]);
@@ -49,7 +48,7 @@ async function findApproximateMatches(
   const hasCommonMatch = ownMatches.some(
     (match) => getCandidateWeight(match) >= COMMON_WORD_WEIGHT,
   );
-  if (hasCommonMatch || !CORRECTABLE_KEY.test(query.key)) {
+  if (hasCommonMatch || getPhoneticKey(query.key).length < MIN_PHONETIC_KEY_LENGTH) {
     return [];
   }
   const nearLookups = buildNearLookups(query);

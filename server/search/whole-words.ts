@@ -1,6 +1,8 @@
+import { sql } from "kysely";
+
 import { type Candidate, getCandidateWeight, getMatchedText } from "./candidates";
 import { isOneOf } from "./conditions";
-import { buildFormLookup, buildWordLookup, type Lookup } from "./lookups";
+import { buildExternalLookup, buildFormLookup, buildWordLookup, type Lookup } from "./lookups";
 import { listDerivedForms } from "./derived-forms";
 import { type Match, WHOLE_WORD_FACTOR } from "./matches";
 import type { SearchQuery } from "./search-query";
@@ -12,7 +14,11 @@ const FORM_FACTOR_PER_LETTER = 4;
 
 export function buildWholeWordLookups(query: SearchQuery): Lookup[] {
   const clauses = isOneOf("search_key", [query.key, ...query.bases.map(({ key }) => key)]);
-  return [buildWordLookup("whole", clauses), buildFormLookup("whole", clauses)];
+  return [
+    buildWordLookup("whole", clauses),
+    buildFormLookup("whole", clauses),
+    buildExternalLookup("whole", sql`search_key = ${query.key}`),
+  ];
 }
 
 /** A short text that happens to be a form ("cas") is usually the start of another word. */
@@ -22,8 +28,12 @@ function getWholeWordFactor({ form, key }: Candidate): number {
     : WHOLE_WORD_FACTOR;
 }
 
+export function hasTypedSpelling(query: SearchQuery, candidate: Candidate): boolean {
+  return getMatchedText(candidate).toLowerCase() === query.spelling;
+}
+
 function getSpellingProbability(query: SearchQuery, candidate: Candidate): number {
-  if (getMatchedText(candidate).toLowerCase() === query.spelling) {
+  if (hasTypedSpelling(query, candidate)) {
     return 1;
   }
   return query.hasMarks ? WRONG_MARKS_PROBABILITY : OMITTED_MARKS_PROBABILITY;

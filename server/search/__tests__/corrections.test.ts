@@ -21,7 +21,7 @@ describe("a misspelling", () => {
     ["vomputador", "computador", "a wrong first letter"],
     ["csaamento", "casamento", "swapped letters"],
     ["trabaho", "trabalho", "an omitted letter"],
-    ["compitadpr", "computador", "two slips"],
+    ["compitadpr", "computador", "two wrong keys"],
   ])("%s is corrected to %s (%s)", async (text, id) => {
     const [suggestion] = await server.listSuggestions(text);
 

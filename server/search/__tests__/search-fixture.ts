@@ -62,6 +62,8 @@ export async function createSearchServer() {
     ],
     dicionarioAberto: [
       createExternalEntry("chícara", "f."),
+      createExternalEntry("botaço", "m."),
+      createExternalEntry("págara", "f."),
       createExternalEntry("palmeiral", "m."),
       createExternalEntry("tourear", "v. t."),
     ],

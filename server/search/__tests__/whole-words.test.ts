@@ -118,6 +118,8 @@ describe("findLemmas", () => {
     ["excessão", "excesso", "the base of a misspelling"],
     ["cidadões", "cidade", "the base of a wrong plural"],
     ["tourear", "tourear", "an external word"],
+    ["botaço", "bota", "a guessed base of an external word"],
+    ["págara", "pagar", "whose form differs from an external word by an accent"],
   ])("for %s omits %s, %s", async (text, id) => {
     expect(await listLemmaIds(text)).not.toContain(id);
   });
