@@ -23,7 +23,7 @@ const fileServer = createServer((request, response) => {
 let cacheDirectory: string;
 let filePath: string;
 beforeAll(() => once(fileServer.listen(0, "127.0.0.1"), "listening"));
-afterAll(() => void fileServer.close().closeAllConnections());
+afterAll(() => fileServer.close().closeAllConnections());
 beforeEach(async () => {
   cacheDirectory = await mkdtemp(path.join(tmpdir(), "verbete-download-"));
   filePath = path.join(cacheDirectory, "frequency", "list.txt");

@@ -8,7 +8,7 @@ import type { FormCount } from "../readers/read-frequency";
 import type { Headword } from "./lexicon";
 
 /** How often each word occurs in the sentences, by position. */
-type TokenUses = Record<"initial" | "inner" | "nominal", (word: string) => number>;
+export type TokenUses = Record<"initial" | "inner" | "nominal", (word: string) => number>;
 
 const FREQUENCY_SCALE = 1_000_000;
 

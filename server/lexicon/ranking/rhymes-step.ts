@@ -2,7 +2,7 @@ import { sql } from "kysely";
 import uniq from "lodash/uniq";
 import uniqBy from "lodash/uniqBy";
 
-import type { WordClass } from "../../../contract/grammar";
+import type { Syllable, WordClass } from "../../../contract/grammar";
 import { guessVowelQuality, hasAmbiguousVowel, readVowelQuality } from "../../portuguese/rhyme";
 import { HETEROPHONES } from "../../portuguese/vowel-quality-rules";
 import { buildRhymeRows, type Reading } from "../../words/rhyme-rows";
@@ -26,7 +26,7 @@ function listOwnReadings({ ownEntry, senses }: Headword): Reading[] {
 }
 
 /** Returns the vowel on which all of WikiPron's lines for the word agree, if there is one. */
-function findAttestedVowel({ syllables }: Headword, pronunciations: Pronunciation[]) {
+export function findAttestedVowel(syllables: Syllable[], pronunciations: Pronunciation[]) {
   const vowels = uniq(
     pronunciations.flatMap(([, phonemes]) => readVowelQuality(syllables, phonemes) ?? []),
   );
@@ -45,7 +45,7 @@ function listReadings(
   }
   const mainVowel =
     ownReadings[0]?.vowel ??
-    findAttestedVowel(headword, pronunciations) ??
+    findAttestedVowel(syllables, pronunciations) ??
     guessVowelQuality(syllables, mainClass);
   const vowels = HETEROPHONES.has(lemma)
     ? uniq([mainVowel, "open", "closed"] as const)

@@ -34,6 +34,10 @@ const ETYMOLOGY_RULES: TextRule[] = [
   [/[ :*]*Datação:.*$/i, ""],
   [/( [a-z]{2,3}:\p{L}\S*)+$/u, ""],
   [/(?<=^| )[:*]+(?=\p{Lu}| )/gu, ""],
+  // Wikcionário's sense numbers are not ours, and a heading alone says nothing.
+  [/^D[eo] (substantivo,? )?\d[^:]*(:|$) */, ""],
+  [/^.{0,25}:$/, ""],
+  [/ ?\+ ?/g, " + "],
   [/^(?=\S+ \+)/, "De "],
   // Keeps the first sentences of an essay.
   [/^(.{300,}?\p{L}{4}\.) \p{Lu}.*$/u, "$1"],
