@@ -5,6 +5,7 @@ import { StyleSheet, useColorScheme, View } from "react-native";
 
 import { MAX_CONTENT_WIDTH } from "../../constants/layout";
 import { useColors } from "../../hooks/useColors";
+import { useInitialHistoryEntry } from "../../hooks/useInitialHistoryEntry";
 import { useReminderTaps } from "../../hooks/useReminderTaps";
 import { ToastHost } from "../feedback/ToastHost";
 
@@ -12,6 +13,7 @@ export function AppStack() {
   const colors = useColors();
   const baseTheme = useColorScheme() === "dark" ? DarkTheme : DefaultTheme;
   const theme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.page } };
+  useInitialHistoryEntry();
   useReminderTaps();
   return (
     <ThemeProvider value={theme}>
