@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import type { Database } from "../database/connection";
+import { refreshMemberRelations } from "../relations/member-relations";
 import { insertMemberExpressionTerms } from "../search/expression-terms";
 import { refreshMemberWordData } from "./member-word-data";
 import { refreshWordSummaries } from "./refresh-summaries";
@@ -23,6 +24,7 @@ export async function refreshWords(
   const changedWordIds = await refreshWordSummaries(transaction, wordIds, now);
   if (kind === "visibility") {
     await refreshMemberWordData(transaction, wordIds);
+    await refreshMemberRelations(transaction, wordIds);
     await insertMemberExpressionTerms(transaction, wordIds);
   }
   if (kind === "visibility" || changedWordIds.length > 0) {

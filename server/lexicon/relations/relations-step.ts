@@ -1,40 +1,27 @@
 import { sql } from "kysely";
-import uniqBy from "lodash/uniqBy";
 
-import { RELATED_KINDS } from "../../../contract/words";
-import type { Relation } from "../../database/tables/relations";
-import type { Headword, Lexicon } from "../model/lexicon";
+import type { Lexicon } from "../model/lexicon";
 import type { RankingStep } from "../ranking/ranking-step";
 import { stageTable } from "../storage/stage-table";
+import { buildWordGraph } from "./build-graph";
+import { listCandidates } from "./list-candidates";
+import { Neighborhoods } from "./neighborhoods";
+import { rankRelations } from "./rank-relations";
 
-function listOwnRelations({ senses, ownEntry }: Headword): Relation[] {
-  const thesaurus = senses
-    .filter((sense) => sense.source === "verbete")
-    .flatMap(({ synonyms, antonyms, definitionId, class: wordClass }) => {
-      const fields = { class: wordClass, definitionId, labels: [] };
-      return [
-        ...synonyms.map((id): Relation => ({ id, kind: "synonym", ...fields })),
-        ...antonyms.map((id): Relation => ({ id, kind: "antonym", ...fields })),
-      ];
-    });
-  const related = RELATED_KINDS.flatMap(
-    (kind) => ownEntry?.[kind].map((id) => ({ id, kind })) ?? [],
-  );
-  return uniqBy([...thesaurus, ...related], "id");
-}
-
-function* listRelationRows({ headwords }: Lexicon) {
-  for (const headword of headwords.values()) {
-    const relations = listOwnRelations(headword).filter(({ id }) => headwords.has(id));
+function* listRelationRows(lexicon: Lexicon) {
+  const { words } = buildWordGraph(lexicon);
+  const neighborhoods = new Neighborhoods(words);
+  for (const word of words) {
+    const relations = rankRelations(word, listCandidates(word, neighborhoods));
     if (relations.length > 0) {
-      yield { word_id: headword.lemma, relations, is_from_member: false };
+      yield { word_id: word.lemma, relations, is_from_member: false };
     }
   }
 }
 
 export const relationsStep: RankingStep = {
   name: "relations",
-  version: 1,
+  version: 2,
   stageTables: async (lexicon, connection) => [
     await stageTable(connection, {
       table: "word_relations",

@@ -1,0 +1,134 @@
+import { normalizeText } from "../../../contract/text";
+import type { ThesaurusKind, ThesaurusRelation } from "../../database/tables/relations";
+import { measureSpellingDistance } from "../../portuguese/spelling-distance";
+import type { Candidate, Evidence } from "./evidence";
+import { isInflectionOf } from "./offer-rules";
+import { type CandidateScorer, scoreAntonym, scoreSynonym } from "./scores";
+import { findLinkedSense, findSharedClass, listUsageLabels } from "./thesaurus-senses";
+import { findVettedLink } from "./vetted-links";
+import type { WordNode } from "./word-graph";
+
+type ThesaurusRules = {
+  vettedSignal: "vettedSynonym" | "vettedAntonym";
+  votesSignal: "synonymVotes" | "antonymVotes";
+  /** Tells whether a source other than ptlkb supports the link. */
+  isStated: (evidence: Evidence) => boolean;
+  scoreCandidate: CandidateScorer;
+  minScore: number;
+  /** For the best candidate of a word that would otherwise have none. */
+  minFallbackScore: number;
+  maxUnvettedCount: number;
+};
+
+const RULES: Record<ThesaurusKind, ThesaurusRules> = {
+  synonym: {
+    vettedSignal: "vettedSynonym",
+    votesSignal: "synonymVotes",
+    isStated: ({ vettedSynonym, sharedSynonymLists, definedAs, defines, listedSynonym }) =>
+      Boolean(vettedSynonym || sharedSynonymLists || definedAs || defines || listedSynonym),
+    scoreCandidate: scoreSynonym,
+    minScore: -2,
+    minFallbackScore: -2.9,
+    maxUnvettedCount: 14,
+  },
+  antonym: {
+    vettedSignal: "vettedAntonym",
+    votesSignal: "antonymVotes",
+    isStated: ({ vettedAntonym, opposedLists, negation, listedAntonym }) =>
+      Boolean(vettedAntonym || opposedLists || negation || listedAntonym),
+    scoreCandidate: scoreAntonym,
+    minScore: -1,
+    minFallbackScore: -1.8,
+    maxUnvettedCount: 8,
+  },
+};
+
+/** For a word with an own entry, which already lists the words that matter. */
+const MIN_SUPPLEMENT_SCORE = 0;
+const MAX_SPELLING_DISTANCE = 1;
+
+function isEligible(word: WordNode, { target, evidence }: Candidate, kind: ThesaurusKind): boolean {
+  const { isStated, votesSignal } = RULES[kind];
+  // Even several of ptlkb's resources agree on obsolete senses, which an own entry does not have.
+  const isSupported = isStated(evidence) || (evidence[votesSignal] && !word.headword.ownEntry);
+  if (!isSupported || evidence.vetted || !findSharedClass(word, target)) {
+    return false;
+  }
+  // A word that an own entry calls a kind or a part of the target does not stand for it.
+  return [kind, "associated", undefined].includes(findVettedLink(word, target)?.kind);
+}
+
+/** The reverse of a main sense's vetted synonym or antonym always scores high enough. */
+function scoreCandidate(word: WordNode, candidate: Candidate, kind: ThesaurusKind): number {
+  const rules = RULES[kind];
+  const score = rules.scoreCandidate(word, candidate);
+  return candidate.evidence[rules.vettedSignal] === 1
+    ? Math.max(score, MIN_SUPPLEMENT_SCORE)
+    : score;
+}
+
+function getMinScore(word: WordNode, kind: ThesaurusKind, index: number): number {
+  if (word.headword.ownEntry) {
+    return MIN_SUPPLEMENT_SCORE;
+  }
+  // Most words have a synonym, but only among adjectives do most have an antonym.
+  const isExpected = kind === "synonym" || word.mainClass === "adjetivo";
+  return index === 0 && isExpected ? RULES[kind].minFallbackScore : RULES[kind].minScore;
+}
+
+/** Samear is a rare spelling of semear, not another word for it. */
+function isRareSpelling(word: WordNode, target: WordNode): boolean {
+  return (
+    target.frequency === 0 &&
+    Math.abs(word.lemma.length - target.lemma.length) <= MAX_SPELLING_DISTANCE &&
+    measureSpellingDistance(normalizeText(word.lemma), normalizeText(target.lemma)) <=
+      MAX_SPELLING_DISTANCE
+  );
+}
+
+function chooseUnvettedTargets(
+  word: WordNode,
+  candidates: Candidate[],
+  kind: ThesaurusKind,
+): WordNode[] {
+  return candidates
+    .filter((candidate) => isEligible(word, candidate, kind))
+    .map((candidate) => ({
+      target: candidate.target,
+      score: scoreCandidate(word, candidate, kind),
+    }))
+    .sort((first, second) => second.score - first.score)
+    .slice(0, RULES[kind].maxUnvettedCount)
+    .filter(({ score }, index) => score >= getMinScore(word, kind, index))
+    .map(({ target }) => target)
+    .filter(
+      (target) =>
+        !isInflectionOf(word, target) && !(kind === "synonym" && isRareSpelling(word, target)),
+    );
+}
+
+function createRelation(word: WordNode, target: WordNode, kind: ThesaurusKind): ThesaurusRelation {
+  const sense = findLinkedSense(word, target, kind);
+  return {
+    id: target.lemma,
+    kind,
+    class: sense?.class ?? findSharedClass(word, target) ?? word.mainClass,
+    definitionId: sense?.definitionId ?? null,
+    labels: listUsageLabels(word, target, kind),
+  };
+}
+
+/** Ranks the synonyms or antonyms of `word`: the vetted ones as written, then the best others. */
+export function rankThesaurus(
+  word: WordNode,
+  candidates: Candidate[],
+  kind: ThesaurusKind,
+): ThesaurusRelation[] {
+  const vettedTargets = candidates
+    .filter(
+      ({ target, evidence }) => evidence.vetted && findVettedLink(word, target)?.kind === kind,
+    )
+    .map(({ target }) => target);
+  const targets = [...vettedTargets, ...chooseUnvettedTargets(word, candidates, kind)];
+  return targets.map((target) => createRelation(word, target, kind));
+}
