@@ -21,6 +21,7 @@ export function PolicyLinks({ note, pages }: { note: string; pages: ("rules" | "
             variant="gloss"
             label={t(`${page}.title`)}
             onPress={() => router.navigate(`/about/${page}`)}
+            style={styles.link}
           />
         ))}
       </View>
@@ -31,4 +32,5 @@ export function PolicyLinks({ note, pages }: { note: string; pages: ("rules" | "
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.tiny },
   links: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.margin },
+  link: { maxWidth: "100%" },
 });

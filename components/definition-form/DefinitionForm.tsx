@@ -53,7 +53,7 @@ export function DefinitionForm({
       <ScreenHeader
         hasBackButton
         customTitle={
-          <AppText role="heading" font="semibold" maxFontSizeMultiplier={1.4}>
+          <AppText role="heading" font="semibold" maxFontSizeMultiplier={1.2}>
             {t(`${mode}.title`)}
           </AppText>
         }

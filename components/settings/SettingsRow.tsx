@@ -1,11 +1,14 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
 import { Touchable } from "../button/Touchable";
 import { Icon } from "../icon/Icon";
 import type { IconName } from "../icon/icon-symbols";
 import { AppText } from "../text/AppText";
+
+// At larger text sizes, long words need the width that the icons take.
+const MAX_FONT_SCALE_WITH_ICONS = 1.6;
 
 type SettingsRowProps = {
   icon: IconName;
@@ -25,9 +28,10 @@ export function SettingsRow({
   onPress,
   children,
 }: SettingsRowProps) {
+  const hasIcons = useWindowDimensions().fontScale <= MAX_FONT_SCALE_WITH_ICONS;
   const content = (
     <>
-      <Icon name={icon} color={isDestructive ? "negative" : "accent"} />
+      {hasIcons && <Icon name={icon} color={isDestructive ? "negative" : "accent"} />}
       <View style={styles.texts}>
         <AppText color={isDestructive ? "negative" : "ink"} style={styles.text}>
           {label}
@@ -47,7 +51,7 @@ export function SettingsRow({
   return (
     <Touchable role="button" onPress={onPress} style={styles.row}>
       {content}
-      <Icon name="chevronRight" size={18} color="muted" />
+      {hasIcons && <Icon name="chevronRight" size={18} color="muted" />}
     </Touchable>
   );
 }
