@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { addCalendarDays, getBrasiliaDate, getBrasiliaMidnight } from "../brasilia-time";
 import { createTextSchema } from "../input";
-import { getSearchKey, normalizeText } from "../text";
+import { cleanText, getSearchKey, normalizeText } from "../text";
 
 test.each([
   ["Ação", "acao"],
@@ -12,6 +12,10 @@ test.each([
   ["guarda\u2011chu\u00adva", "guarda-chuva"],
 ])("normalizes %j to %j", (text, expected) => {
   expect(normalizeText(text)).toBe(expected);
+});
+
+test("a run of combining marks is truncated to 30, even across invisible characters", () => {
+  expect(cleanText(`q${"\u0301\u200b".repeat(1000)}`)).toBe(`q${"\u0301".repeat(30)}`);
 });
 
 test("normalizing twice equals normalizing once", () => {
