@@ -1,10 +1,7 @@
 import { runModeratorCommand } from "../server/accounts/moderator-command";
+import { exitWithStartupError } from "../server/startup-errors";
 
 runModeratorCommand(process.argv.slice(2), process.env.DATABASE_URL).then(
-  (output) => console.log(output),
-  (error: Error) => {
-    // A connection that fails on both IPv4 and IPv6 gives an AggregateError with no message.
-    console.error(error.message || error);
-    process.exitCode = 1;
-  },
+  console.log,
+  exitWithStartupError,
 );

@@ -1,13 +1,8 @@
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import rateLimit from "@fastify/rate-limit";
-import swagger from "@fastify/swagger";
 import Fastify, { type FastifyInstance, type LogLevel } from "fastify";
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from "fastify-type-provider-zod";
+import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod";
 import type { Pool } from "pg";
 
 import { routes } from "../contract/routes";
@@ -21,8 +16,10 @@ import { listenForNotifications } from "./database/notification-listener";
 import { registerDefinitionRoutes } from "./definitions/routes";
 import { registerFavouriteRoutes } from "./favourites/routes";
 import { ApiError } from "./http/api-error";
+import { API_HEADERS } from "./http/api-headers";
 import { handleError } from "./http/error-handler";
-import { RequestLogController, serializeRequest } from "./http/request-log";
+import { registerOpenApi } from "./http/openapi";
+import { RequestLogController, serializeError, serializeRequest } from "./http/request-log";
 import { createResponseCache } from "./http/response-cache";
 import { registerModerationRoutes } from "./moderation/routes";
 import { registerPickMaintenance } from "./picks/pick-maintenance";
@@ -32,7 +29,8 @@ import { registerSearchRoutes } from "./search/routes";
 import { DICTIONARY_CHANNEL } from "./words/refresh-words";
 import { registerWordRoutes } from "./words/routes";
 
-const MAX_BODY_BYTES = 64 * 1024;
+export const MAX_BODY_BYTES = 64 * 1024;
+const REQUEST_UPLOAD_TIMEOUT_MS = 30_000;
 // A percent-encoded word id is several times longer than the id.
 const MAX_PATH_PARAMETER_LENGTH = 2000;
 // A smaller body, such as a list of suggestions, fits in a few packets as it is.
@@ -48,6 +46,10 @@ export type AppOptions = {
 };
 
 async function registerApi(api: Api, context: ServerContext): Promise<void> {
+  api.addHook("onRequest", (_request, reply, done) => {
+    void reply.headers(API_HEADERS);
+    done();
+  });
   // Any origin may call the API: it authenticates by bearer token, never by cookie.
   await api.register(cors, {
     methods: ["GET", "POST", "PUT", "PATCH", "DELETE"],
@@ -58,10 +60,7 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
     timeWindow: "1 minute",
     errorResponseBuilder: () => new ApiError("rate_limited"),
   });
-  await api.register(swagger, {
-    openapi: { info: { title: "Verbete API", version } },
-    transform: jsonSchemaTransform,
-  });
+  await registerOpenApi(api);
   registerAuthentication(api, context);
   registerAccountRoutes(api, context);
   registerExpiredRowCleanup(api, context);
@@ -74,9 +73,6 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
   registerSearchRoutes(api, context);
   registerReverseRoutes(api, context);
 
-  api.get("/openapi.json", { config: { access: "public" }, schema: { hide: true } }, () =>
-    api.swagger(),
-  );
   api.route({
     ...routes.getHealth,
     handler: async () => {
@@ -89,9 +85,12 @@ async function registerApi(api: Api, context: ServerContext): Promise<void> {
 /** Builds the server without listening. The caller owns `options.pool` and closes it. */
 export async function buildApp({ logLevel, ...options }: AppOptions): Promise<FastifyInstance> {
   const app = Fastify({
-    logger: { level: logLevel, serializers: { req: serializeRequest } },
+    logger: { level: logLevel, serializers: { req: serializeRequest, err: serializeError } },
     logController: new RequestLogController(),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_UPLOAD_TIMEOUT_MS,
+    // A request that arrives on an open connection during shutdown is served.
+    return503OnClosing: false,
     trustProxy: options.settings.trustedProxies,
     routerOptions: { maxParamLength: MAX_PATH_PARAMETER_LENGTH },
     frameworkErrors: handleError,
@@ -103,6 +102,11 @@ export async function buildApp({ logLevel, ...options }: AppOptions): Promise<Fa
     throw new ApiError("not_found");
   });
   await app.register(compress, { threshold: MIN_COMPRESSED_BYTES, globalDecompression: false });
+
+  // Otherwise a connection that was busy at shutdown would stay open, idle, and delay the exit.
+  app.addHook("preClose", async () => {
+    app.server.keepAliveTimeout = 1;
+  });
 
   const responseCache = createResponseCache();
   const stopListening = await listenForNotifications({

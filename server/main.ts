@@ -1,22 +1,29 @@
 import path from "node:path";
 
-import closeWithGrace from "close-with-grace";
-
 import { createSmtpMailer } from "./accounts/smtp-mailer";
 import { buildApp } from "./app";
 import { createDatabase, createPool } from "./database/connection";
 import { migrateDatabase } from "./database/migrate";
+import { createRequestPool } from "./database/request-pool";
 import { registerWebApp } from "./http/web-app";
 import { readSettings } from "./settings";
-import { exitWithStartupError } from "./startup-errors";
+import { registerShutdown } from "./shutdown";
+import { assertPortIsFree, exitWithStartupError } from "./startup-errors";
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+// Below the app's 15-second request timeout, so that users see the server's message.
+const DATABASE_TIMEOUT_MS = 10_000;
 
 async function startServer(): Promise<void> {
   const settings = readSettings(process.env);
-  const pool = createPool(settings.databaseUrl);
-  await migrateDatabase(createDatabase(pool));
+  const address = { host: settings.host, port: settings.port };
+  await assertPortIsFree(address, "PORT");
 
+  // A migration may take longer than DATABASE_TIMEOUT_MS.
+  const migrationPool = createPool(settings.databaseUrl);
+  await migrateDatabase(createDatabase(migrationPool));
+  await migrationPool.end();
+
+  const pool = createRequestPool(settings.databaseUrl, DATABASE_TIMEOUT_MS);
   const app = await buildApp({
     pool,
     mailer: createSmtpMailer({ smtpUrl: settings.smtpUrl, from: settings.mailFrom }),
@@ -25,16 +32,11 @@ async function startServer(): Promise<void> {
     logLevel: "info",
   });
   await app.register(registerWebApp, { webDirectory: path.resolve("dist/web") });
-  await app.listen({ host: settings.host, port: settings.port });
-
-  closeWithGrace(
-    { delay: SHUTDOWN_TIMEOUT_MS, logger: app.log },
-    async ({ err: error, signal }) => {
-      app.log.info({ signal, stack: error?.stack }, "Shutting down");
-      await app.close();
-      await pool.end();
-    },
-  );
+  registerShutdown(app.log, async () => {
+    await app.close();
+    await pool.end();
+  });
+  await app.listen(address);
 }
 
 startServer().catch(exitWithStartupError);

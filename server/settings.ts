@@ -1,16 +1,28 @@
 import { z } from "zod";
 
-const DEFAULT_PORT = 3000;
+export const DEFAULT_PORT = 3000;
 // Enough for a classroom of 40 that shares one address and types at the same time.
 export const DEFAULT_REQUESTS_PER_MINUTE = 6000;
 
-export const portSchema = z.coerce.number().int().min(1).max(65_535);
+export const DATABASE_URL_FORMAT = "postgres://user:password@host:port/database";
+
+export const databaseUrlSchema = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: `Expected ${DATABASE_URL_FORMAT}`,
+});
+export const portSchema = z.coerce
+  .number("Expected a port from 1 to 65535")
+  .int()
+  .min(1)
+  .max(65_535);
+export const requestsPerMinuteSchema = z.coerce
+  .number("Expected a positive integer")
+  .int()
+  .positive()
+  .default(DEFAULT_REQUESTS_PER_MINUTE);
 
 const environmentSchema = z.object({
-  DATABASE_URL: z.url({
-    protocol: /^postgres(ql)?$/,
-    error: "Expected postgres://user:password@host:port/database",
-  }),
+  DATABASE_URL: databaseUrlSchema,
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "Expected smtps://user:password@host:port" }),
   MAIL_FROM: z.string({ error: "Expected the sender's address" }).includes("@"),
   PUBLIC_URL: z.url({
@@ -18,7 +30,7 @@ const environmentSchema = z.object({
     error: "Expected the URL at which users reach this server",
   }),
   SECRET_KEY: z.string({ error: "Expected at least 32 random characters" }).min(32),
-  HOST: z.string().min(1).default("localhost"),
+  HOST: z.string().min(1).default("127.0.0.1"),
   PORT: portSchema.default(DEFAULT_PORT),
   TRUSTED_PROXIES: z
     .string()
@@ -32,19 +44,29 @@ const environmentSchema = z.object({
         ),
       ),
     ),
-  REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(DEFAULT_REQUESTS_PER_MINUTE),
+  REQUESTS_PER_MINUTE: requestsPerMinuteSchema,
 });
 
-/** Reads the release server's settings. Throws one error that names every invalid variable. */
-export function readSettings(environment: Record<string, string | undefined>) {
-  const result = environmentSchema.safeParse(environment);
+type Environment = Record<string, string | undefined>;
+
+/** Throws one error that names every invalid variable and none of the values. */
+export function parseEnvironment<Variables>(
+  schema: z.ZodType<Variables>,
+  environment: Environment,
+): Variables {
+  const result = schema.safeParse(environment);
   if (!result.success) {
     const lines = result.error.issues.map(
       (issue) => `  ${String(issue.path[0])}: ${issue.message}`,
     );
     throw new Error(`Missing or invalid environment variables:\n${lines.join("\n")}`);
   }
-  const variables = result.data;
+  return result.data;
+}
+
+/** Reads the release server's settings. */
+export function readSettings(environment: Environment) {
+  const variables = parseEnvironment(environmentSchema, environment);
   return {
     databaseUrl: variables.DATABASE_URL,
     smtpUrl: variables.SMTP_URL,

@@ -22,7 +22,7 @@ test.each([
 
 test("by default listens on loopback and trusts no proxy", () => {
   expect(readSettings(REQUIRED_VARIABLES)).toMatchObject({
-    host: "localhost",
+    host: "127.0.0.1",
     port: 3000,
     trustedProxies: [],
   });

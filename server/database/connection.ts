@@ -1,5 +1,5 @@
 import { Kysely, PostgresDialect } from "kysely";
-import { Pool } from "pg";
+import { Pool, type PoolConfig } from "pg";
 
 import type { CommunityTables } from "./tables/community";
 import type { DictionaryTables } from "./tables/dictionary";
@@ -16,11 +16,12 @@ export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 
-export function createPool(databaseUrl: string): Pool {
+export function createPool(databaseUrl: string, config?: PoolConfig): Pool {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    ...config,
   });
   // An unhandled "error" event would end the process. The pool discards the broken client, and a
   // query in progress rejects with the same error.

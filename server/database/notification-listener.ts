@@ -1,6 +1,8 @@
-import { Client, type ClientConfig } from "pg";
+import { Client, escapeIdentifier, type ClientConfig } from "pg";
 
 const RECONNECT_DELAY_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 3000;
+const HEARTBEAT_TIMEOUT_MS = 2000;
 
 type ListenerOptions = {
   clientConfig: ClientConfig;
@@ -8,6 +10,14 @@ type ListenerOptions = {
   onNotification: () => void;
   onConnectionChange: (isConnected: boolean) => void;
 };
+
+/** Closes `client` when it stops answering. A dropped route raises no error on an idle socket. */
+function startHeartbeat(client: Client): void {
+  const timer = setInterval(() => {
+    client.query("select").catch(() => client.end());
+  }, HEARTBEAT_INTERVAL_MS);
+  client.once("end", () => clearInterval(timer));
+}
 
 /** Holds a LISTEN connection open, reconnecting after a failure. Returns a function that stops it. */
 export async function listenForNotifications(
@@ -18,14 +28,15 @@ export async function listenForNotifications(
   let isStopped = false;
 
   async function connect(): Promise<void> {
-    client = new Client(options.clientConfig);
+    client = new Client({ ...options.clientConfig, query_timeout: HEARTBEAT_TIMEOUT_MS });
     client.on("notification", options.onNotification);
     // Every connection error is followed by "end", which reconnects.
     client.on("error", () => {});
     client.once("end", scheduleReconnect);
     try {
       await client.connect();
-      await client.query(`listen ${client.escapeIdentifier(options.channel)}`);
+      startHeartbeat(client);
+      await client.query(`listen ${escapeIdentifier(options.channel)}`);
       options.onConnectionChange(true);
     } catch {
       await client.end();

@@ -43,8 +43,7 @@ export function handleError(
 ): void {
   const apiError = convertToApiError(error);
   if (apiError.statusCode >= 500) {
-    // Other properties, such as the `detail` of a pg error, can hold an e-mail address.
-    request.log.error({ code: error.code, stack: error.stack }, "Request failed");
+    request.log.error({ err: error }, "Request failed");
   }
   const language = getRequestLanguage(request);
   const body = createErrorBody(apiError.code, language);

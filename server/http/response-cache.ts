@@ -1,16 +1,18 @@
 import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
 
-const MAX_CACHE_BYTES = 48 * 1024 * 1024;
+const MAX_CACHED_CHARACTERS = 32_000_000;
+const MAX_CACHED_RESPONSES = 50_000;
 
 export type ResponseCache = ReturnType<typeof createResponseCache>;
 
 /** Caches serialized responses that are the same for every user. */
 export function createResponseCache() {
-  const bodies = new LRUCache<string, Buffer>({
-    maxSize: MAX_CACHE_BYTES,
+  // Bodies are strings, because each small Buffer would retain a whole slab of Node's buffer pool.
+  const bodies = new LRUCache<string, string>({
+    maxSize: MAX_CACHED_CHARACTERS,
     sizeCalculation: (body, key) => body.length + key.length,
-    max: 50_000,
+    max: MAX_CACHED_RESPONSES,
   });
   let generation = 0;
   let isEnabled = false;
@@ -35,7 +37,7 @@ export function createResponseCache() {
     let body = bodies.get(key);
     if (!body) {
       const startGeneration = generation;
-      body = Buffer.from(JSON.stringify(await loadResponse()));
+      body = JSON.stringify(await loadResponse());
       // A response loaded across a clear() may predate the change that caused it.
       if (isEnabled && generation === startGeneration) {
         bodies.set(key, body);

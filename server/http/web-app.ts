@@ -22,9 +22,11 @@ export async function registerWebApp(
   await app.register(staticFiles, {
     root: webDirectory,
     wildcard: false,
+    preCompressed: true,
     cacheControl: false,
     setHeaders: (response, filePath) => {
       const isHashed = HASHED_FILE_PATH.test(path.relative(webDirectory, filePath));
+      response.setHeader("Vary", "Accept-Encoding");
       response.setHeader(
         "Cache-Control",
         isHashed ? "public, max-age=31536000, immutable" : "no-cache",
