@@ -29,6 +29,7 @@ module.exports = {
       displayName: "server",
       testEnvironment: "node",
       testMatch: SERVER_TESTS,
+      globalSetup: "<rootDir>/test/jest/check-postgres.ts",
       modulePathIgnorePatterns: IGNORED_MODULE_PATHS,
       // These dependencies of Fastify ship as ES modules only.
       transformIgnorePatterns: ["/node_modules/(?!(.*/)?(cookie|content-disposition)/)"],

@@ -18,7 +18,7 @@ export default defineConfig({
   },
   webServer: {
     command: "tsx test/browser/support/start-server.ts",
-    url: `${BASE_URL}/api/health`,
+    wait: { stdout: /Listening on/ },
     timeout: 600_000,
   },
 });

@@ -2,7 +2,7 @@ import type { FastifyInstance } from "fastify";
 import type { Pool } from "pg";
 
 import { buildApp } from "../../server/app";
-import { DEFAULT_REQUESTS_PER_MINUTE } from "../../server/settings";
+import { requestsPerMinuteSchema } from "../../server/settings";
 import { createMailbox } from "./mailbox";
 
 /** Builds the real server around the dev mailbox. */
@@ -16,7 +16,7 @@ export async function buildDevApp(pool: Pool, publicUrl: string): Promise<Fastif
       secret: "development-only-secret",
       publicUrl,
       trustedProxies: [],
-      requestsPerMinute: Number(process.env.REQUESTS_PER_MINUTE ?? DEFAULT_REQUESTS_PER_MINUTE),
+      requestsPerMinute: requestsPerMinuteSchema.parse(process.env.REQUESTS_PER_MINUTE),
     },
     logLevel: "warn",
   });

@@ -1,8 +1,10 @@
 import { Client, escapeIdentifier } from "pg";
+import { z } from "zod";
 
-import { getErrorCode } from "../../server/database/connection-errors";
+import { getErrorCode, MISSING_DATABASE_SQLSTATE } from "../../server/database/connection-errors";
+import { databaseUrlSchema, parseEnvironment } from "../../server/settings";
 
-const MISSING_DATABASE_SQLSTATE = "3D000";
+const CONNECTION_TIMEOUT_MS = 10_000;
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL ?? "postgres://postgres:postgres@localhost:5432/verbete";
@@ -23,7 +25,10 @@ export function getSiblingDatabaseUrl(suffix: string): string {
 }
 
 async function runStatement(databaseUrl: string, statement: string): Promise<void> {
-  const client = new Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const client = new Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
   try {
     await client.connect();
     await client.query(statement);
@@ -32,19 +37,29 @@ async function runStatement(databaseUrl: string, statement: string): Promise<voi
   }
 }
 
-export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+/** Throws when `databaseUrl` is malformed, or its server is unreachable or refuses the login. */
+export async function checkDatabaseExists(databaseUrl: string): Promise<boolean> {
+  parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), { DATABASE_URL: databaseUrl });
   try {
     await runStatement(databaseUrl, "select 1");
+    return true;
   } catch (error) {
-    if (getErrorCode(error) !== MISSING_DATABASE_SQLSTATE) {
-      throw error;
+    if (getErrorCode(error) === MISSING_DATABASE_SQLSTATE) {
+      return false;
     }
-    const name = escapeIdentifier(getDatabaseName(databaseUrl));
-    await runStatement(
-      replaceDatabaseName(databaseUrl, "postgres"),
-      `create database ${name} template template0 encoding 'UTF8'`,
-    );
+    throw error;
   }
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  if (await checkDatabaseExists(databaseUrl)) {
+    return;
+  }
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  await runStatement(
+    replaceDatabaseName(databaseUrl, "postgres"),
+    `create database ${name} template template0 encoding 'UTF8'`,
+  );
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
