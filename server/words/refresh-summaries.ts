@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 
 import type { Database } from "../database/connection";
 import { DEFINITION_ORDER } from "./definition-order";
@@ -6,10 +6,9 @@ import { selectAffectedWordIds } from "./word-locks";
 
 export const MAX_GLOSS_LENGTH = 160;
 
-/** Recomputes the columns of `words` that summarize visible definitions. Returns the changed ids. */
-export async function refreshWordSummaries(
+async function updateSummaries(
   transaction: Database,
-  wordIds: string[],
+  wordIdQuery: RawBuilder<unknown>,
   now: Date,
 ): Promise<string[]> {
   const { rows } = await sql<{ id: string }>`
@@ -41,7 +40,7 @@ export async function refreshWordSummaries(
       ) as referenced on true
       -- "O mesmo que bolor." is followed by the meaning of bolor.
       cross join lateral (select concat_ws(' ', best.text, referenced.text) as text) as gloss
-      where words.id in (${selectAffectedWordIds(wordIds)})
+      where words.id in (${wordIdQuery})
     )
     update words set
       is_published = summaries.is_published,
@@ -58,4 +57,22 @@ export async function refreshWordSummaries(
     returning words.id
   `.execute(transaction);
   return rows.map((row) => row.id);
+}
+
+/** Recomputes the columns of `words` that summarize visible definitions. Returns the changed ids. */
+export function refreshWordSummaries(
+  transaction: Database,
+  wordIds: string[],
+  now: Date,
+): Promise<string[]> {
+  return updateSummaries(transaction, selectAffectedWordIds(wordIds), now);
+}
+
+/** Summarizes words that `transaction` inserted, without locking the words that refer to them. */
+export async function summarizeNewWords(
+  transaction: Database,
+  wordIds: string[],
+  now: Date,
+): Promise<void> {
+  await updateSummaries(transaction, sql`select unnest(${wordIds}::text[])`, now);
 }

@@ -23,30 +23,36 @@ async function readAlternatives(database: Database, text: string, viewerId: stri
   return { external, suggestions: nearWords, pendingDefinitions };
 }
 
-export function registerWordRoutes(api: Api, { pool, responseCache }: ServerContext): void {
-  const database = createPreparedDatabase(pool);
+export function registerWordRoutes(
+  api: Api,
+  { database, pool, responseCache }: ServerContext,
+): void {
+  const preparedDatabase = createPreparedDatabase(pool);
 
   // Entries are not cached, because a vote changes a score without clearing the cache.
   api.route({
     ...routes.getWord,
     handler: async (request, reply) => {
       const viewerId = request.user?.id ?? null;
-      const entry = await readEntry(database, request.params.id, viewerId);
+      const entry = await readEntry(preparedDatabase, request.params.id, viewerId);
       if (entry) {
         return entry;
       }
       return reply.status(404).send({
         ...createErrorBody("word_not_found", getRequestLanguage(request)),
-        ...(await readAlternatives(database, request.params.id, viewerId)),
+        ...(await readAlternatives(preparedDatabase, request.params.id, viewerId)),
       });
     },
   });
 
   api.route({
     ...routes.getInflections,
-    handler: async ({ params }) => ({ inflections: await readInflections(database, params.id) }),
+    handler: async ({ params }) => ({
+      inflections: await readInflections(preparedDatabase, params.id),
+    }),
   });
 
+  // Not prepared: a generic plan suits a typical ending, and would sort all 7,000 words in -ar.
   api.route({
     ...routes.getRhymes,
     handler: ({ params, query }, reply) =>

@@ -93,6 +93,24 @@ test("a vote succeeds while an import is writing, and survives it", async () => 
   });
 });
 
+test("a vote succeeds on a word that the running import links to a new word", async () => {
+  const unlock = await lockFormsTable();
+  const pendingImport = importFixture(server, {
+    wikcionario: [
+      ...createEdition(0).wikcionario!,
+      createRecord("anta", "adj", ["o mesmo que tolo"]),
+      createRecord("tolo", "adj", ["sem juízo"]),
+    ],
+  });
+  await waitForBlockedSessions(1);
+
+  const status = await castVote(await server.createUser(), "anta", 1);
+  unlock();
+  await pendingImport;
+
+  expect(status).toBe(200);
+});
+
 test("a definition submitted while an import is writing is saved after it", async () => {
   const user = await server.createUser();
   const unlock = await lockFormsTable();

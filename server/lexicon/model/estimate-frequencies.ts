@@ -4,9 +4,9 @@ import type { Sentence } from "../../../contract/words";
 import { capFrequencies } from "./frequency-caps";
 import { groupToMap } from "./group-to-map";
 import type { Headword } from "./lexicon";
-import { listParadigms, type Paradigm, type Slot } from "./paradigms";
+import { listParadigms, type Paradigm } from "./paradigms";
 import { shareTokenFrequencies } from "./share-frequencies";
-import { correctFrequencies, countTokenUses, estimateMaxNominalShare } from "./token-frequencies";
+import { correctFrequencies, countTokenUses } from "./token-frequencies";
 
 function storeFrequencies({ headword, slots }: Paradigm): void {
   for (const { form, frequency } of slots) {

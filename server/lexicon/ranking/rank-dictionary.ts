@@ -85,4 +85,6 @@ export async function rankDictionary(
     });
     await notifyDictionaryChanged(transaction);
   });
+  // Reclaims the replaced rows and enables index-only scans on the new ones.
+  await sql`vacuum (skip_locked, truncate false)`.execute(connection.database);
 }

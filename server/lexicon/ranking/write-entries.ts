@@ -2,7 +2,7 @@ import { sql } from "kysely";
 
 import type { Database } from "../../database/connection";
 import { refreshMemberWordData } from "../../words/member-word-data";
-import { refreshWordSummaries } from "../../words/refresh-summaries";
+import { refreshWordSummaries, summarizeNewWords } from "../../words/refresh-summaries";
 import { lockWords } from "../../words/word-locks";
 import type { StagedEntries } from "./stage-entries";
 
@@ -16,7 +16,7 @@ export async function insertNewEntries(
   await sql`
     select setval('words_sequence_number_seq', coalesce(max(sequence_number), 0) + 1, false) from words
   `.execute(transaction);
-  // refreshWordSummaries replaces the placeholder class.
+  // summarizeNewWords replaces the placeholder class.
   const { rows } = await sql<{ id: string }>`
     insert into words (${words.columnNames}, class)
     select *, 'substantivo' from ${words.changedRows} as staged
@@ -39,7 +39,9 @@ export async function insertNewEntries(
   `.execute(transaction);
   await sql`analyze words, definitions`.execute(transaction);
   const newWordIds = rows.map((row) => row.id);
-  await refreshWordSummaries(transaction, newWordIds, now);
+  await summarizeNewWords(transaction, newWordIds, now);
+  // The statistics above were taken while the new words were unpublished.
+  await sql`analyze words`.execute(transaction);
   return newWordIds;
 }
 
