@@ -6,7 +6,6 @@ import { serializerCompiler, validatorCompiler } from "fastify-type-provider-zod
 import type { Pool } from "pg";
 
 import { routes } from "../contract/routes";
-import { version } from "../package.json";
 import { registerAuthentication } from "./accounts/authentication";
 import { registerExpiredRowCleanup } from "./accounts/expired-row-cleanup";
 import { registerAccountRoutes } from "./accounts/routes";
