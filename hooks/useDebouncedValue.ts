@@ -2,7 +2,7 @@ import debounce from "lodash/debounce";
 import { useEffect, useState } from "react";
 
 /** Returns `value` once it has been unchanged for `delayMs`. */
-export function useDebouncedValue(value: string, delayMs: number): string {
+export function useDebouncedValue<Value>(value: Value, delayMs: number): Value {
   const [debouncedValue, setDebouncedValue] = useState(value);
   const [scheduleUpdate] = useState(() => debounce(setDebouncedValue, delayMs));
   useEffect(() => {

@@ -83,7 +83,7 @@ export function PeekPopover({ word, children }: PeekPopoverProps) {
       onBlur={handleBlur}
       style={{ maxWidth: "100%" }}
     >
-      {children}
+      <div onClickCapture={closePopover}>{children}</div>
       {anchor && (
         <div
           ref={showPopover}

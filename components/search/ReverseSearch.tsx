@@ -8,6 +8,7 @@ import { Button } from "../button/Button";
 import { RowGroup } from "../card/RowGroup";
 import { EmptyState } from "../feedback/EmptyState";
 import { ErrorState } from "../feedback/ErrorState";
+import { StaleContent } from "../feedback/StaleContent";
 import { HighlightedText } from "../text/HighlightedText";
 import { WordListSkeleton } from "../word-list/WordListSkeleton";
 import { WordRow } from "../word-list/WordRow";
@@ -42,7 +43,7 @@ type ReverseResultsProps = {
 
 function ReverseResults({ description, filters, onClearFilters }: ReverseResultsProps) {
   const { t } = useTranslation("search", { keyPrefix: "reverse" });
-  const { data, error, refetch } = useReverseSearch(description, filters);
+  const { data, error, isPlaceholderData, refetch } = useReverseSearch(description, filters);
   if (!data) {
     return error ? (
       <ErrorState error={error} onRetry={refetch} />
@@ -54,7 +55,11 @@ function ReverseResults({ description, filters, onClearFilters }: ReverseResults
     return <EmptyState icon="idea" title={t("stopwordsTitle")} message={t("stopwordsMessage")} />;
   }
   if (data.words.length > 0) {
-    return <MatchList words={data.words} />;
+    return (
+      <StaleContent isStale={isPlaceholderData}>
+        <MatchList words={data.words} />
+      </StaleContent>
+    );
   }
   const hasFilters = filters.class !== undefined || filters.initial !== undefined;
   return (

@@ -14,6 +14,15 @@ export type SearchMode = (typeof SEARCH_MODES)[number];
 
 export const MAX_QUERY_LENGTHS = { word: SEARCH_LENGTH.max, reverse: DESCRIPTION_LENGTH.max };
 
+const DESCRIPTION_FIELD_PROPS = {
+  variant: "definition",
+  multiline: true,
+  // Enter submits and inserts no line break.
+  blurOnSubmit: true,
+  // ARIA allows the searchbox role only on a single-line input.
+  role: undefined,
+} as const;
+
 type SearchBarProps = {
   text: string;
   mode: SearchMode;
@@ -37,14 +46,14 @@ export function SearchBar({ text, mode, onChangeText, onChangeMode }: SearchBarP
     <View style={styles.bar}>
       <SearchField
         label={t(`fieldLabels.${mode}`)}
-        variant={mode === "word" ? "search" : "definition"}
+        {...(mode === "reverse" && DESCRIPTION_FIELD_PROPS)}
         // Native tabs mount this screen at launch, behind Home.
         autoFocus={navigation.isFocused()}
         maxLength={MAX_QUERY_LENGTHS[mode]}
         value={text}
         onChangeText={onChangeText}
         onSubmitEditing={submitQuery}
-        style={styles.input}
+        style={[styles.input, mode === "reverse" && styles.multilineInput]}
       />
       <SegmentedControl
         label={t("modeLabel")}
@@ -60,4 +69,5 @@ const styles = StyleSheet.create({
   bar: { gap: CARD_GAP, paddingHorizontal: SPACING.margin, paddingBottom: CARD_GAP },
   // The modes differ in font size, and the toggle must not move between them.
   input: { minHeight: 60 },
+  multilineInput: { maxHeight: 112, paddingTop: 17, paddingBottom: 17 },
 });

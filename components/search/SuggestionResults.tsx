@@ -11,6 +11,7 @@ import { TextButton } from "../button/TextButton";
 import { AddDefinitionButton } from "../definition/AddDefinitionButton";
 import { EmptyState } from "../feedback/EmptyState";
 import { ErrorState } from "../feedback/ErrorState";
+import { StaleContent } from "../feedback/StaleContent";
 import { WordListSkeleton } from "../word-list/WordListSkeleton";
 import { WordSection } from "../word-list/WordSection";
 import { CachedMatches } from "./CachedMatches";
@@ -49,7 +50,7 @@ type SuggestionResultsProps = { query: string; onSearchByMeaning: () => void };
 export function SuggestionResults({ query, onSearchByMeaning }: SuggestionResultsProps) {
   const { t } = useTranslation("search");
   const isOffline = useConnectionStore((state) => state.isOffline);
-  const { data, error, refetch } = useSuggestions(query);
+  const { data, error, isPlaceholderData, refetch } = useSuggestions(query);
   if (isOffline) {
     return <CachedMatches query={query} />;
   }
@@ -72,7 +73,11 @@ export function SuggestionResults({ query, onSearchByMeaning }: SuggestionResult
       </EmptyState>
     );
   }
-  return <SuggestionList query={data.query} words={data.words} />;
+  return (
+    <StaleContent isStale={isPlaceholderData}>
+      <SuggestionList query={data.query} words={data.words} />
+    </StaleContent>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,18 +1,34 @@
 import clamp from "lodash/clamp";
+import sumBy from "lodash/sumBy";
 import { useWindowDimensions } from "react-native";
 
-import { LETTER_WIDTH_RATIO, TYPOGRAPHY } from "../../constants/typography";
+import { TYPOGRAPHY } from "../../constants/typography";
 import { AppText, type AppTextProps } from "./AppText";
 
 const MIN_FONT_SIZE = 15;
+// Upper bounds of the advance of semibold Source Serif letters, as fractions of the font size.
+const LETTER_WIDTHS = [
+  { pattern: /[mw]/i, width: 1 },
+  { pattern: /[A-Z]/, width: 0.75 },
+  { pattern: /[fiíjlt -]/, width: 0.37 },
+  { pattern: /[acersz]/, width: 0.55 },
+];
+const DEFAULT_LETTER_WIDTH = 0.65;
 
 type HeadwordProps = Omit<AppTextProps, "children"> & { lemma: string; availableWidth: number };
 
+function estimateWidth(text: string): number {
+  return sumBy(
+    text,
+    (letter) =>
+      LETTER_WIDTHS.find(({ pattern }) => pattern.test(letter))?.width ?? DEFAULT_LETTER_WIDTH,
+  );
+}
+
 /** Returns the size at which the longest word of `lemma` fits one line and all of it about two. */
 export function getFittingFontSize(lemma: string, availableWidth: number): number {
-  const wordLengths = lemma.split(/[ -]/).map((word) => word.length);
-  const lettersPerLine = Math.max(...wordLengths, lemma.length / 2);
-  return availableWidth / (lettersPerLine * LETTER_WIDTH_RATIO);
+  const wordWidths = lemma.split(/[ -]/).map(estimateWidth);
+  return availableWidth / Math.max(...wordWidths, estimateWidth(lemma) / 2);
 }
 
 /** Shrinks `lemma` to fit `availableWidth`. */

@@ -1,10 +1,9 @@
-import union from "lodash/union";
+import without from "lodash/without";
 import { Fragment } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
-import type { Label } from "../../contract/labels";
 import type { ThesaurusWord, WordEntry } from "../../contract/words";
 import { Button } from "../button/Button";
 import { RowGroup } from "../card/RowGroup";
@@ -14,22 +13,29 @@ import { AppText } from "../text/AppText";
 import { WordRow } from "../word-list/WordRow";
 import { groupThesaurusWords } from "./group-thesaurus-words";
 
-const MAX_BADGE_LABELS = 2;
+function ThesaurusRow({ word }: { word: ThesaurusWord }) {
+  const { t } = useTranslation("grammar");
+  // The row's badge already marks a slang word.
+  const labels = word.isSlang ? without(word.labels, "slang") : word.labels;
+  return (
+    <WordRow word={word}>
+      <AppText variant="gloss" color="muted" numberOfLines={2}>
+        {labels.length > 0 && (
+          <AppText variant="gloss" font="italic" color="accent">
+            {`${labels.map((label) => t(`labels.${label}`)).join(", ")} · `}
+          </AppText>
+        )}
+        {word.gloss}
+      </AppText>
+    </WordRow>
+  );
+}
 
 function ThesaurusRows({ words }: { words: ThesaurusWord[] }) {
-  const { t } = useTranslation("grammar");
-
-  function describeRegister({ isSlang, labels }: ThesaurusWord): string | undefined {
-    const names = union<Label>(isSlang ? ["slang"] : [], labels)
-      .slice(0, MAX_BADGE_LABELS)
-      .map((label) => t(`labels.${label}`));
-    return names.length > 0 ? names.join(" · ") : undefined;
-  }
-
   return (
     <RowGroup>
       {words.map((word) => (
-        <WordRow key={word.id} word={word} badge={describeRegister(word)} />
+        <ThesaurusRow key={word.id} word={word} />
       ))}
     </RowGroup>
   );

@@ -62,6 +62,4 @@ export const morphology = {
   irregularForm: "irregular form",
   missingForm: "form not in use",
   searchedForm: "the form you searched for",
-  emptyTitle: "No conjugation table",
-  emptyMessage: "In an expression, only the verb changes. Look it up to see all its forms.",
 };

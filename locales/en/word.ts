@@ -48,7 +48,7 @@ export const word = {
   etymology: "Origin",
   sources: "Sources",
   aboutSources: "Learn more",
-  licence: "Text available under the {{name}} licence.",
+  licence: "Text licensed under {{name}}.",
   notFound: {
     title: "No entry yet",
     message: "Do you know this word? Write its first definition.",

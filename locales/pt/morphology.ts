@@ -62,6 +62,4 @@ export const morphology = {
   irregularForm: "forma irregular",
   missingForm: "forma que não se usa",
   searchedForm: "forma buscada",
-  emptyTitle: "Sem tabela de conjugação",
-  emptyMessage: "Numa expressão, só o verbo muda. Procure por ele para ver todas as formas.",
 };

@@ -48,7 +48,7 @@ export const word = {
   etymology: "Origem",
   sources: "Fontes",
   aboutSources: "Saiba mais",
-  licence: "Texto disponível sob a licença {{name}}.",
+  licence: "Texto sob a licença {{name}}.",
   notFound: {
     title: "Ainda sem verbete",
     message: "Conhece esta palavra? Escreva a primeira definição.",

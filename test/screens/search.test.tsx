@@ -79,6 +79,17 @@ test("the previous suggestions stay while the next ones load", async () => {
   expect(queryResult("cafuné")).toBeOnTheScreen();
 });
 
+test("the previous suggestions are marked busy when the next ones are slow", async () => {
+  const { api } = await renderApp("/search");
+  await typeQuery("ca");
+  delayResponses(api, "suggestWords", () => 5000);
+
+  await typeQuery("can");
+  await advanceTime(1000);
+
+  expect(screen.root.findAllByProps({ "aria-busy": true })).not.toEqual([]);
+});
+
 test("an older response does not replace a newer one", async () => {
   const { api } = await renderApp("/search");
   delayResponses(api, "suggestWords", ({ querystring }) => (querystring.q === "ca" ? 1000 : 0));

@@ -36,7 +36,7 @@ test("a row marks the register and region", async () => {
 
   await renderWord(createEntry("casa", "Moradia.", { synonyms }), { tab: "synonyms" });
 
-  expect(screen.getByText("informal · Brasil")).toBeOnTheScreen();
+  expect(screen.getByText("informal, Brasil · Sentido de cafofo.")).toBeOnTheScreen();
 });
 
 test.each([
