@@ -465,3 +465,29 @@ axé:
       text: Música dançante nascida no carnaval da Bahia.
       example: Tocou um axé antigo, e todo mundo ainda sabia a coreografia.
   associated: [orixá, candomblé, umbanda, terreiro, bênção, atabaque, afoxé, saravá]
+saci:
+  senses:
+    lenda:
+      class: s.m.
+      labels: [brazil]
+      text: Menino encantado de uma perna só e gorro vermelho, que viaja em redemoinhos e adora travessuras.
+      example: Se a crina do cavalo amanheceu trançada, foi obra do saci.
+      synonyms: [saci-pererê]
+  broader: [personagem]
+  associated: [folclore, lenda, redemoinho, carapuça, cachimbo, travessura, curupira, boitatá, peneira]
+forrobodó:
+  senses:
+    festa:
+      class: s.m.
+      labels: [informal, brazil]
+      text: Baile popular bem animado, com música, dança e nenhuma cerimônia.
+      example: O sanfoneiro chegou e o forrobodó foi até o sol raiar.
+      synonyms: [arrasta-pé, forró, festança]
+    confusao:
+      class: s.m.
+      labels: [informal, brazil]
+      text: Confusão barulhenta, com muita gente envolvida.
+      example: A galinha entrou na igreja e foi aquele forrobodó.
+      synonyms: [fuzuê, rebuliço, balbúrdia]
+  broader: [baile, festa]
+  associated: [sanfona, zabumba, triângulo, xote, baião, terreiro, saracotear]

@@ -451,3 +451,30 @@ opíparo:
       synonyms: [lauto, farto, suntuoso, abundante, pantagruélico]
       antonyms: [frugal, parco, escasso]
   associated: [banquete, iguaria, quitute, festim, comensal, cornucópia, refestelar-se, acepipe]
+mambembe:
+  senses:
+    itinerante:
+      class: adj.
+      labels: [brazil]
+      text: Diz-se do teatro ou do circo que vai de cidade em cidade, com pouco dinheiro e muito improviso.
+      example: A trupe mambembe fez da carroceria do caminhão o seu palco.
+      synonyms: [itinerante, ambulante]
+    precario:
+      class: adj.
+      labels: [informal, brazil]
+      text: Feito de qualquer jeito, com poucos recursos.
+      example: Atravessamos o riacho por uma ponte mambembe.
+      synonyms: [precário, improvisado]
+  family: [mambembar]
+  associated: [trupe, saltimbanco, circo, teatro, lona, estrada, improviso, mamulengo]
+bonomia:
+  senses:
+    bondade:
+      class: s.f.
+      text: Jeito de quem é bom, simples e tranquilo por natureza, sem ver maldade em ninguém.
+      example: O velho livreiro ouvia até as reclamações com bonomia.
+      synonyms: [bondade, afabilidade, benevolência]
+      antonyms: [malícia, rispidez]
+  family: [bom, bonachão]
+  broader: [virtude]
+  associated: [afável, pacato, singelo, paciência, sorriso, mansidão]

@@ -435,3 +435,23 @@ cornucópia:
       synonyms: [manancial, mina]
   broader: [símbolo]
   associated: [abundância, fartura, colheita, prosperidade, opíparo, miríade, profusão]
+origami:
+  syllables: o.ri.GA.mi
+  senses:
+    dobradura:
+      class: s.m.
+      text: Arte japonesa de criar bichos, flores e outras figuras só dobrando papel, sem cortar nem colar.
+      example: Enquanto esperava o almoço, fez do guardanapo uma garça de origami.
+      synonyms: [dobradura]
+  broader: [arte, artesanato]
+  associated: [papel, dobrar, vinco, garça, quadrado, paciência, geometria]
+vitral:
+  senses:
+    janela:
+      class: s.m.
+      text: Janela feita de pedaços de vidro colorido, que formam desenhos e tingem a luz que passa.
+      example: À tarde, o vitral espalha manchas azuis e vermelhas pelo chão da capela.
+  family: [vidro, vítreo, vitralista]
+  broader: [vidraça]
+  narrower: [rosácea]
+  associated: [catedral, mosaico, luz, caleidoscópio, claraboia]

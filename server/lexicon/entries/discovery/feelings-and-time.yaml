@@ -485,3 +485,43 @@ ensejo:
   family: [ensejar]
   associated: [oportuno, propício, pretexto, deixa, serendipidade]
   expression: [aproveitar o ensejo, dar ensejo a]
+alvíssaras:
+  senses:
+    boa-noticia:
+      class: interj.
+      text: Grito de alegria de quem chega trazendo uma boa notícia.
+      example: Alvíssaras, a chuva chegou ao sertão!
+      synonyms: [viva, aleluia]
+    recompensa:
+      class: s.f.pl.
+      text: Prêmio dado a quem traz boas novas ou devolve algo perdido.
+      example: O cartaz prometia alvíssaras a quem achasse o papagaio.
+      synonyms: [recompensa, gratificação]
+  family: [alvissareiro, alvissarar]
+  associated: [notícia, boa-nova, mensageiro, júbilo, regozijo, anunciar, oxalá]
+sesta:
+  vowel: open
+  senses:
+    sono:
+      class: s.f.
+      text: Sono curto que se tira depois do almoço, na hora mais quente e preguiçosa do dia.
+      example: Na hora da sesta, só se ouve o rangido das redes.
+  broader: [cochilo, soneca, descanso]
+  associated: [rede, almoço, modorra, mormaço, varanda, espreguiçar]
+  expression: [fazer a sesta]
+apogeu:
+  vowel: closed
+  senses:
+    auge:
+      class: s.m.
+      text: O momento mais alto e brilhante de uma vida, de uma arte ou de uma época.
+      example: O teatro foi erguido no apogeu do ciclo da borracha.
+      synonyms: [auge, ápice, zênite, píncaro]
+      antonyms: [declínio, decadência, ocaso]
+    orbita:
+      class: s.m.
+      labels: [astronomy]
+      text: Ponto em que a Lua ou um satélite fica mais longe da Terra.
+      example: No apogeu, a lua cheia parece um pouco menor.
+      antonyms: [perigeu]
+  associated: [glória, esplendor, plenitude, triunfo, ascensão, órbita, lua, satélite]

@@ -484,3 +484,27 @@ acalentar:
       synonyms: [nutrir, alimentar, cultivar]
   family: [acalanto, acalento, acalentador]
   associated: [colo, berço, cafuné, desvelo, cantarolar, afago]
+encafifar:
+  senses:
+    intrigar:
+      class: v.t./i.
+      labels: [informal, brazil]
+      text: Deixar ou ficar com uma dúvida rodando na cabeça, sem conseguir pensar em outra coisa.
+      example: O menino encafifou com a ideia de que peixe também sente sede.
+      synonyms: [intrigar, cismar, encucar, encasquetar]
+  family: [encafifado]
+  associated: [matutar, dúvida, cisma, enigma, curiosidade, ensimesmado, escarafunchar, pulga atrás da orelha]
+aninhar:
+  senses:
+    aconchegar-se:
+      class: v.pron.
+      text: Encolher-se num lugar quente e macio, como um passarinho junto da mãe.
+      example: A gata se aninhou no cesto de roupa recém-passada.
+      synonyms: [aconchegar-se, acomodar-se, enroscar-se]
+    acolher:
+      class: v.t.
+      text: Acolher com carinho, dando abrigo e calor.
+      example: O avô aninhou o bebê nos braços.
+      synonyms: [aconchegar, abrigar, agasalhar]
+  family: [ninho, ninhada]
+  associated: [colo, aconchego, cafuné, acalentar, cobertor, ronronar, abraço]

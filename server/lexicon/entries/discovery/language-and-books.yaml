@@ -433,3 +433,27 @@ peripécia:
       example: Depois de mil peripécias, o bolo chegou à festa quase inteiro.
       synonyms: [aventura, reviravolta, incidente, imprevisto]
   associated: [enredo, rocambolesco, odisseia, façanha, quiproquó, percalço, desenlace, intrépido]
+pangrama:
+  senses:
+    frase:
+      class: s.m.
+      text: Frase que usa todas as letras do alfabeto, cada uma pelo menos uma vez.
+      example: Passou o recreio tentando encaixar o xis e o zê no seu pangrama.
+  broader: [frase, jogo de palavras]
+  associated: [alfabeto, letra, anagrama, palíndromo, acróstico, tipografia, caligrafia]
+cordel:
+  vowel: open
+  senses:
+    poesia:
+      class: s.m.
+      text: História popular contada em versos rimados e impressa em folhetos, típica das feiras do Nordeste.
+      example: Comprei um cordel sobre o dia em que o bode virou prefeito.
+    barbante:
+      class: s.m.
+      text: Fio torcido e fino, usado para amarrar ou pendurar.
+      example: O embrulho veio atado com um cordel vermelho.
+      synonyms: [barbante, cordão]
+  family: [cordelista, corda]
+  broader: [poesia, literatura]
+  associated: [folheto, xilogravura, sextilha, rima, repentista, feira]
+  expression: [literatura de cordel]

@@ -472,3 +472,22 @@ redemoinho:
       text: Ponto da cabeça em que os fios de cabelo nascem em espiral.
       example: Não há pente que convença o redemoinho desse menino.
   associated: [espiral, rodopiar, saci, lufada, poeira, correnteza, tornado, cocuruto]
+cerúleo:
+  senses:
+    azul:
+      class: adj.
+      labels: [literary]
+      text: Que tem o azul do céu num dia sem nuvens.
+      example: A jangada sumiu devagar na imensidão cerúlea.
+      synonyms: [azul-celeste, cérulo]
+  broader: [azul]
+  associated: [céu, firmamento, mar, anil, turquesa, safira, diáfano, horizonte]
+sideral:
+  senses:
+    astros:
+      class: adj.
+      text: Que pertence às estrelas e à imensidão onde elas brilham.
+      example: Deitados na grama, ficamos imaginando o silêncio sideral.
+      synonyms: [astral, estelar, celeste, cósmico]
+  associated: [estrela, constelação, nebulosa, galáxia, firmamento, telescópio, ano-luz, universo]
+  expression: [espaço sideral]

@@ -449,3 +449,21 @@ escotilha:
   broader: [instrumento]
   part: [vareta, moldura]
   associated: [aritmética, cálculo, calculadora, algarismo, tabuada, dezena]
+relicário:
+  senses:
+    lembranca:
+      class: s.m.
+      text: Caixinha ou medalhão em que se guarda algo sagrado ou uma lembrança muito querida.
+      example: No relicário da avó cabiam um retrato e um cacho de cabelo.
+  family: [relíquia]
+  associated: [medalhão, pingente, retrato, lembrança, saudade, oratório, tesouro, reminiscência]
+berloque:
+  vowel: open
+  senses:
+    enfeite:
+      class: s.m.
+      text: Enfeite miúdo que balança pendurado numa pulseira ou numa corrente.
+      example: A cada viagem, ela acrescenta um berloque à pulseira.
+      synonyms: [pingente, penduricalho]
+  broader: [enfeite]
+  associated: [pulseira, corrente, colar, balangandã, amuleto, figa, miçanga, tilintar]

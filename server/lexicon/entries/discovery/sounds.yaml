@@ -480,3 +480,24 @@ estribilho:
       synonyms: [refrão, ritornelo]
   whole: [canção, poema]
   associated: [estrofe, verso, coro, bordão, ciranda, uníssono, cantarolar]
+tagarelar:
+  senses:
+    falar:
+      class: v.i.
+      text: Falar sem parar, pulando de um assunto a outro pelo puro gosto da conversa.
+      example: As duas primas tagarelaram no escuro até o galo cantar.
+      synonyms: [papear, matraquear, palrar, parolar]
+      antonyms: [calar]
+  family: [tagarela, tagarelice]
+  broader: [falar]
+  associated: [loquaz, prosa, papagaio, maritaca, burburinho, falar pelos cotovelos]
+cricrilar:
+  senses:
+    grilo:
+      class: v.i.
+      text: Cantar como o grilo, com aquele som fino e repetido que enche as noites do campo.
+      example: Bastou apagar o lampião para os grilos começarem a cricrilar.
+      synonyms: [estridular]
+  family: [cri-cri]
+  broader: [cantar]
+  associated: [grilo, noite, relva, coaxar, chilrear, pirilampo, onomatopeia]

@@ -441,3 +441,33 @@ recôndito:
       example: No recôndito da memória, ainda sabia a cantiga inteira.
       synonyms: [âmago, íntimo, recesso]
   associated: [recanto, esconderijo, refúgio, cafundó, ermo, clareira, escaninho, segredo]
+nenúfar:
+  senses:
+    planta:
+      class: s.m.
+      text: Planta de águas calmas, com folhas redondas que boiam e flores que se abrem na superfície.
+      example: Uma rã tomava sol sobre a folha do nenúfar.
+      synonyms: [ninfeia]
+  broader: [planta]
+  associated: [lago, vitória-régia, lótus, aguapé, rã, libélula, remanso, flutuar]
+atol:
+  vowel: open
+  senses:
+    ilha:
+      class: s.m.
+      text: Ilha de coral em forma de anel, com uma lagoa no meio e o mar aberto em volta.
+      example: Visto do avião, o atol parecia uma aliança esquecida no oceano.
+  broader: [ilha]
+  part: [recife, laguna]
+  associated: [coral, oceano, arquipélago, tartaruga, mergulho, arrebentação]
+seixo:
+  senses:
+    pedra:
+      class: s.m.
+      text: Pedrinha que ficou lisa e arredondada de tanto rolar nas águas de um rio ou do mar.
+      example: O seixo quicou cinco vezes na água antes de afundar.
+      synonyms: [calhau]
+  broader: [pedra]
+  collective: [cascalho]
+  associated: [rio, regato, leito, correnteza, erosão, liso]
+  expression: [seixo rolado]
