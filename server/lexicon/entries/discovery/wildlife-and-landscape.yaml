@@ -468,6 +468,5 @@ seixo:
       example: O seixo quicou cinco vezes na água antes de afundar.
       synonyms: [calhau]
   broader: [pedra]
-  collective: [cascalho]
-  associated: [rio, regato, leito, correnteza, erosão, liso]
+  associated: [rio, cascalho, regato, leito, correnteza, erosão, liso]
   expression: [seixo rolado]

@@ -136,7 +136,6 @@ atrasado:
       antonyms: [avançado, moderno]
   family: [atrasar, atraso, atrás]
   associated: [pressa, horário, relógio, trânsito, prazo, demora, esperar]
-  expression: [chegar atrasado]
 ridículo:
   senses:
     risivel:

@@ -125,7 +125,7 @@ embora:
     partida:
       class: adv.
       text: Para longe do lugar onde se está; acompanha verbos como “ir”, “levar” e “mandar”.
-      example: Já vai embora? Ainda nem cortamos o bolo!
+      example: Não vá embora antes de cortarmos o bolo!
     concessao:
       class: conj.
       text: Apresenta um fato que poderia impedir outro, mas não impede.
@@ -250,7 +250,6 @@ ali:
       class: adv.
       text: Naquele momento de que se está falando.
       example: Foi ali que eu percebi que queria ser professora.
-      synonyms: [então]
   family: [dali]
   associated: [aí, aquele, perto, apontar]
   expression: [logo ali, aqui e ali]
@@ -392,7 +391,7 @@ devagar:
       example: Fale mais devagar, que eu estou anotando.
       synonyms: [lentamente, vagarosamente, pausadamente]
       antonyms: [depressa, rápido, rapidamente]
-  family: [vagar, vagaroso, devagarinho]
+  family: [vagar, vagaroso]
   associated: [lento, calma, paciência, tartaruga]
   expression: [devagar e sempre, devagar se vai ao longe, devagar com o andor]
 jamais:
@@ -410,7 +409,6 @@ jamais:
       example: Foi a maior festa que a cidade jamais viu.
       synonyms: [já, alguma vez]
   associated: [não, nada, nem, impossível]
-  expression: [jamais visto]
 sequer:
   vowel: open
   senses:
@@ -420,7 +418,7 @@ sequer:
       example: Passou por mim e nem sequer disse bom dia.
       synonyms: [ao menos, pelo menos]
   associated: [nem, nenhum, tampouco, mínimo]
-  expression: [nem sequer, sem sequer]
+  expression: [nem sequer]
 ora:
   vowel: open
   senses:
@@ -435,7 +433,7 @@ ora:
     argumento:
       class: conj.
       text: Introduz um novo passo de um raciocínio.
-      example: Ele diz que viu tudo. Ora, quem estava dormindo não pode ter visto nada.
+      example: Ele diz que viu tudo; ora, quem estava dormindo não pode ter visto nada.
     agora:
       class: adv.
       labels: [formal]

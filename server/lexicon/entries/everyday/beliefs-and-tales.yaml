@@ -175,7 +175,7 @@ fada:
       class: s.f.
       text: Ser dos contos infantis, com forma de mulher e poderes mágicos, que muitas vezes tem asas e varinha.
       example: Com um toque, a fada fez da abóbora uma carruagem.
-  family: [fadar, feérico]
+  family: [feérico]
   broader: [personagem]
   associated: [varinha, magia, encanto, desejo, asa, duende, bruxa, princesa]
   expression: [conto de fadas, fada madrinha, fada do dente, mãos de fada]
@@ -235,7 +235,7 @@ princesa:
   senses:
     filha-do-rei:
       class: s.f.
-      text: Filha de um rei ou de uma rainha, ou mulher que se casa com um filho deles.
+      text: Filha de um rei ou de uma rainha, ou esposa do filho de um rei.
       example: Nessa história, é a princesa que enfrenta o dragão.
     carinho:
       class: s.f.
@@ -258,7 +258,7 @@ pirata:
       class: adj.
       text: Que é copiado, vendido ou transmitido sem autorização.
       example: A camisa pirata desbotou na primeira lavagem.
-      synonyms: [falsificado, ilegal, clandestino]
+      synonyms: [falsificado, clandestino]
       antonyms: [original, legítimo, oficial]
   family: [pirataria, piratear]
   broader: [ladrão]

@@ -107,7 +107,7 @@ ataque:
       class: s.m.
       text: Crítica dura, feita para atingir alguém.
       example: Os candidatos trocaram ataques durante o debate.
-      synonyms: [ofensa, acusação]
+      synonyms: [acusação]
     esporte:
       class: s.m.
       labels: [sport]
@@ -499,6 +499,5 @@ voto:
       example: Os monges fizeram voto de silêncio.
       synonyms: [promessa, juramento]
   family: [votar, votação, votante]
-  whole: [eleição, plebiscito]
-  associated: [urna, eleitor, candidato, democracia, apuração, cédula]
+  associated: [eleição, urna, eleitor, candidato, democracia, apuração, cédula]
   expression: [voto em branco, voto nulo, voto de confiança, voto de Minerva]

@@ -120,7 +120,6 @@ dez:
       class: num.
       text: Nove mais um; a quantidade de dedos das duas mãos.
       example: A escola fica a dez minutos daqui.
-      synonyms: [uma dezena]
     nota:
       class: s.m.
       text: A nota mais alta que se costuma dar numa prova.
@@ -141,7 +140,6 @@ mil:
       class: num.
       text: Dez vezes cem; a quantidade de metros de um quilômetro.
       example: O conserto do carro ficou em mil reais.
-      synonyms: [um milhar]
     muitos:
       class: num.
       labels: [figurative]
@@ -223,7 +221,6 @@ terceiro:
       class: s.m.
       text: Pessoa de fora, que não faz parte de uma conversa, de um acordo ou de uma disputa.
       example: Não gostei de saber da novidade por terceiros.
-      synonyms: [outrem]
   family: [três, terço, terça-feira, terciário, terceirizar, terceirizado]
   associated: [primeiro, segundo, quarto, bronze, pódio]
   expression: [terceira idade, terceira pessoa, terceiro setor]
@@ -241,7 +238,7 @@ metade:
       synonyms: [meio]
   family: [cara-metade]
   broader: [fração, parte]
-  narrower: [hemisfério, semicírculo, semestre]
+  narrower: [hemisfério, semicírculo]
   whole: [todo]
   associated: [dividir, repartir, dois, terço, inteiro]
   expression: [pela metade, metade da laranja]
@@ -255,7 +252,7 @@ resto:
       synonyms: [restante, sobra, remanescente]
     sobras:
       class: s.m.
-      text: Pedaço que sobra de uma comida ou de algo que foi destruído.
+      text: Aquilo que sobra de uma comida ou de algo que foi destruído.
       example: Os restos do almoço viraram uma bela sopa.
       synonyms: [sobra, resíduo, sobejo]
     divisao:
@@ -263,7 +260,7 @@ resto:
       labels: [mathematics]
       text: Número que sobra numa divisão que não é exata.
       example: Sete dividido por dois dá três, com resto um.
-  family: [restar, restolho]
+  family: [restar]
   broader: [parte]
   narrower: [migalha, retalho, troco, entulho, borra]
   associated: [sobrar, lixo, vestígio, reaproveitar, divisão]

@@ -170,7 +170,7 @@ espada:
   senses:
     arma:
       class: s.f.
-      text: Arma de lâmina comprida e pontuda, presa a um cabo curto.
+      text: Arma de lâmina comprida e pontuda, com um cabo curto para segurar.
       example: O cavaleiro puxou a espada e avançou.
       synonyms: [gládio]
     naipe:
@@ -289,7 +289,7 @@ foguete:
       text: Tubo com pólvora que sobe e estoura no ar, usado em festas.
       example: Soltaram foguetes quando a procissão chegou à praça.
       synonyms: [rojão]
-  family: [fogo, foguetório, fogueteiro, foguetão]
+  family: [fogo, foguetório, fogueteiro]
   broader: [veículo]
   part: [propulsor, cápsula, estágio]
   associated: [espaço, astronauta, lançamento, satélite, órbita, nave, contagem regressiva]

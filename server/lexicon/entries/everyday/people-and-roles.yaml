@@ -20,7 +20,6 @@ senhor:
       text: Com inicial maiúscula, nome dado a Deus e, entre os cristãos, também a Jesus.
       example: Que o Senhor abençoe esta casa.
   family: [senhora, senhorita, senhorio, senhoria, senhoril, assenhorear-se]
-  broader: [pronome de tratamento]
   associated: [você, seu, dona, doutor, respeito, idoso]
   expression: [senhor de si, senhor feudal, senhor de engenho]
 cara:
@@ -91,9 +90,8 @@ garoto:
     cafe:
       class: s.m.
       labels: [portugal]
-      text: Café com um pouco de leite, servido em xícara pequena.
+      text: Café com leite servido em xícara pequena.
       example: Pediu um garoto e um pastel de nata ao balcão.
-      synonyms: [pingado]
   family: [garota, garotice, garotão, garoto-propaganda]
   broader: [pessoa, jovem]
   collective: [garotada]
@@ -128,7 +126,7 @@ rapaz:
       labels: [informal, brazil]
       text: Mostra espanto ou dá força ao que se vai dizer.
       example: Rapaz, que calor é esse?
-  family: [rapazote, rapazola, rapagão]
+  family: [rapazola, rapagão]
   broader: [homem, pessoa]
   collective: [rapaziada, moçada]
   associated: [moça, menino, adolescente, juventude, mocidade, estudante]
@@ -146,7 +144,7 @@ moça:
       labels: [informal, brazil]
       text: Forma de chamar ou mencionar uma mulher cujo nome não se sabe.
       example: Moça, você deixou cair a carteira!
-  family: [moço, mocidade, mocinha, remoçar]
+  family: [moço, mocidade, remoçar]
   broader: [mulher, pessoa]
   collective: [moçada]
   associated: [rapaz, menina, senhora, adolescente, juventude, estudante, debutante]
@@ -158,7 +156,6 @@ mamãe:
       text: Forma carinhosa com que os filhos chamam a mulher que os gerou ou criou.
       example: Mamãe, conta mais uma história?
       synonyms: [mãe, mainha, mamã]
-  family: [materno, maternal, maternidade]
   whole: [família]
   associated: [papai, vovó, titia, bebê, filho, filha, colo, carinho, ninar]
   expression: [mamãe de primeira viagem]

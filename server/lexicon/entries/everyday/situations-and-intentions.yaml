@@ -448,7 +448,7 @@ desafio:
       class: s.m.
       text: Tarefa difícil, que põe à prova a capacidade de alguém.
       example: Criar trigêmeos é um desafio diário.
-      synonyms: [prova, dificuldade]
+      synonyms: [prova]
     provocacao:
       class: s.m.
       text: Convite para competir ou para mostrar que se é capaz de algo.
@@ -467,7 +467,7 @@ espécie:
   senses:
     tipo:
       class: s.f.
-      text: Conjunto de coisas parecidas; serve também para descrever algo por comparação.
+      text: Tipo a que uma coisa pertence ou com que ela se parece.
       example: O beiju é uma espécie de panqueca de mandioca.
       synonyms: [tipo, gênero, categoria, variedade]
     seres-vivos:

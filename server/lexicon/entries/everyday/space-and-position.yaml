@@ -581,17 +581,17 @@ passo:
   expression: [passo a passo, apertar o passo, passo em falso, dar um passo maior que a perna]
 monte:
   senses:
+    elevacao:
+      class: s.m.
+      text: Grande elevação natural do terreno.
+      example: A capela fica no alto de um monte.
+      synonyms: [morro, montanha]
     quantidade:
       class: s.m.
       labels: [informal]
       text: Grande quantidade de coisas ou de pessoas.
       example: Tenho um monte de novidades para te contar.
       synonyms: [montão, porção]
-    elevacao:
-      class: s.m.
-      text: Grande elevação natural do terreno.
-      example: A capela fica no alto de um monte.
-      synonyms: [morro, montanha]
     pilha:
       class: s.m.
       text: Conjunto de coisas postas umas sobre as outras.

@@ -62,7 +62,6 @@ preparar:
       text: Deixar algo pronto para ser usado ou para acontecer.
       example: Preparamos o quarto para a chegada do bebê.
       synonyms: [aprontar, arrumar, organizar]
-      antonyms: [improvisar]
     comida:
       class: v.t.
       text: Fazer uma comida ou uma bebida.
@@ -133,7 +132,7 @@ atacar:
       class: v.t.
       text: Criticar com dureza.
       example: Em vez de mostrar propostas, só atacou o adversário.
-      synonyms: [criticar, ofender]
+      synonyms: [criticar]
       antonyms: [elogiar, defender]
     esporte:
       class: v.i.

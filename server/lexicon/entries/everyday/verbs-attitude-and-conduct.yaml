@@ -10,7 +10,7 @@ desculpar:
       class: v.pron.
       text: Dizer que sente muito pelo que fez.
       example: Ele se desculpou por ter gritado.
-      synonyms: [retratar-se]
+      synonyms: [escusar-se]
   family: [desculpa, culpa, desculpável, indesculpável]
   associated: [perdão, erro, arrependimento, ofensa, mágoa, fazer as pazes]
   expression: [desculpe qualquer coisa]
@@ -241,7 +241,6 @@ garantir:
       text: Fazer com que algo fique certo e não possa falhar ou faltar.
       example: Chegue cedo para garantir um bom lugar.
       synonyms: [assegurar]
-      antonyms: [arriscar]
     dar-conta:
       class: v.pron.
       labels: [informal, brazil]
@@ -385,7 +384,7 @@ depender:
   senses:
     condicao:
       class: v.t./i.
-      text: Só acontecer, ou mudar, conforme outra coisa ou a decisão de alguém.
+      text: Só poder acontecer se outra coisa permitir ou se alguém assim decidir.
       example: O passeio de amanhã depende do tempo.
       antonyms: [independer]
     precisar:

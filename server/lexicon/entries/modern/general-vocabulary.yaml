@@ -147,7 +147,7 @@ mão-aberta:
       labels: [informal]
       text: Pessoa que gasta ou dá dinheiro com facilidade.
       example: Meu padrinho é um mão-aberta e sempre paga a conta de todos.
-      synonyms: [generoso, gastador, pródigo, esbanjador]
+      synonyms: [gastador, pródigo, esbanjador]
       antonyms: [pão-duro, sovina, avarento, mão de vaca]
   family: [mão]
   associated: [dinheiro, gastar, presente, gorjeta, generosidade]
@@ -215,7 +215,7 @@ bisbilhoteiro:
     curioso:
       class: adj.
       text: Que vive tentando saber da vida dos outros ou mexendo no que não é seu.
-      example: Escondi o diário do meu irmão bisbilhoteiro.
+      example: Meu irmão bisbilhoteiro vive lendo as minhas mensagens.
       synonyms: [xereta, enxerido, intrometido, abelhudo, curioso]
       antonyms: [discreto]
   family: [bisbilhotar, bisbilhotice]
@@ -396,7 +396,7 @@ assadeira:
       class: s.f.
       text: Recipiente largo e de bordas baixas, de metal ou de vidro, em que a comida vai ao forno.
       example: Unte a assadeira antes de espalhar os pães de queijo.
-      synonyms: [tabuleiro, forma]
+      synonyms: [tabuleiro]
   family: [assar, assado]
   broader: [utensílio]
   associated: [forno, untar, bolo, travessa, papel-manteiga]
