@@ -11,7 +11,7 @@ const EXAMPLE_QUERIES = {
   word: ["coracao", "pães", "fomos", "caxorro", "mico"],
   reverse: [
     "carinho feito no cabelo",
-    "cheiro de terra molhada",
+    "grupo de lobos",
     "que dura pouco tempo",
     "falar muito baixo",
   ],
