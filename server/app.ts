@@ -109,7 +109,7 @@ export async function buildApp({ logLevel, ...options }: AppOptions): Promise<Fa
 
   const responseCache = createResponseCache();
   const stopListening = await listenForNotifications({
-    clientConfig: options.pool.options,
+    pool: options.pool,
     channel: DICTIONARY_CHANNEL,
     onNotification: responseCache.clear,
     onConnectionChange: responseCache.setEnabled,

@@ -1,11 +1,11 @@
-import { Client, escapeIdentifier, type ClientConfig } from "pg";
+import { Client, escapeIdentifier, type Pool } from "pg";
 
 const RECONNECT_DELAY_MS = 1000;
 const HEARTBEAT_INTERVAL_MS = 3000;
 const HEARTBEAT_TIMEOUT_MS = 2000;
 
 type ListenerOptions = {
-  clientConfig: ClientConfig;
+  pool: Pool;
   channel: string;
   onNotification: () => void;
   onConnectionChange: (isConnected: boolean) => void;
@@ -19,6 +19,12 @@ function startHeartbeat(client: Client): void {
   client.once("end", () => clearInterval(timer));
 }
 
+/** A pooled session that ran LISTEN also receives notifications, its own among them. */
+function forwardPoolNotifications({ pool, onNotification }: ListenerOptions): void {
+  pool.on("acquire", (client) => client.on("notification", onNotification));
+  pool.on("release", (_error, client) => client.off("notification", onNotification));
+}
+
 /** Holds a LISTEN connection open, reconnecting after a failure. Returns a function that stops it. */
 export async function listenForNotifications(
   options: ListenerOptions,
@@ -28,7 +34,7 @@ export async function listenForNotifications(
   let isStopped = false;
 
   async function connect(): Promise<void> {
-    client = new Client({ ...options.clientConfig, query_timeout: HEARTBEAT_TIMEOUT_MS });
+    client = new Client({ ...options.pool.options, query_timeout: HEARTBEAT_TIMEOUT_MS });
     client.on("notification", options.onNotification);
     // Every connection error is followed by "end", which reconnects.
     client.on("error", () => {});
@@ -50,6 +56,7 @@ export async function listenForNotifications(
     }
   }
 
+  forwardPoolNotifications(options);
   await connect();
   return async () => {
     isStopped = true;

@@ -2,6 +2,7 @@ import { sql } from "kysely";
 
 import type { Database } from "../database/connection";
 import { refreshMemberRelations } from "../relations/member-relations";
+import { refreshMemberPostings } from "../reverse/member-postings";
 import { insertMemberExpressionTerms } from "../search/expression-terms";
 import { refreshMemberWordData } from "./member-word-data";
 import { refreshWordSummaries } from "./refresh-summaries";
@@ -11,6 +12,9 @@ export const DICTIONARY_CHANNEL = "dictionary_changed";
 
 /** Makes every API process clear its response cache when `transaction` commits. */
 export async function notifyDictionaryChanged(transaction: Database): Promise<void> {
+  // A listening session gets its own notification before COMMIT returns, so the writing process
+  // clears its cache before it responds.
+  await sql`listen ${sql.id(DICTIONARY_CHANNEL)}`.execute(transaction);
   await sql`notify ${sql.id(DICTIONARY_CHANNEL)}`.execute(transaction);
 }
 
@@ -26,6 +30,7 @@ export async function refreshWords(
     await refreshMemberWordData(transaction, wordIds);
     await refreshMemberRelations(transaction, wordIds);
     await insertMemberExpressionTerms(transaction, wordIds);
+    await refreshMemberPostings(transaction, wordIds);
   }
   if (kind === "visibility" || changedWordIds.length > 0) {
     await notifyDictionaryChanged(transaction);

@@ -93,3 +93,15 @@ test("caching resumes after an outage", async () => {
 
   await waitUntil(() => expectGlossCached(wordId));
 });
+
+test("a process serves its own change at once, even if its LISTEN connection lags", async () => {
+  const { id, wordId } = await createPublishedDefinition(directServer);
+  // Only the LISTEN connection is open at this point.
+  proxy.stallConnections();
+  proxy.resumeForwarding();
+  await waitUntil(() => expectGlossCached(wordId));
+
+  await moderateDefinition(server, id, "hide");
+
+  expect(await readSuggestedGloss(server, wordId)).toBeUndefined();
+});
