@@ -1,4 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
+import { useScrollToTop } from "expo-router";
 import memoize from "lodash/memoize";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -27,6 +28,7 @@ export function FavouriteList({ favourites, isEditing }: FavouriteListProps) {
   const rowHeight = getWordRowHeight(useWindowDimensions().fontScale);
   const { refetch } = useFavouriteSyncQuery();
   const listRef = useRef<LegendListRef>(null);
+  useScrollToTop(listRef);
   const [filter, setFilter] = useState("");
   const filterKey = getSearchKey(filter);
   const matches = favourites.filter(({ word }) =>

@@ -1,24 +1,30 @@
-import { useRef, useState } from "react";
+import { useImperativeHandle, useRef, useState, type Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { CARD_PADDING, RADIUS, SPACING } from "../../constants/layout";
 import { TYPOGRAPHY } from "../../constants/typography";
 import { useColors } from "../../hooks/useColors";
+import { useInputColorProps } from "../../hooks/useInputColorProps";
 import { IconButton } from "../button/IconButton";
 import { Icon } from "../icon/Icon";
 
+export type SearchFieldHandle = { focus: () => void };
+
 type SearchFieldProps = TextInputProps & {
+  ref?: Ref<SearchFieldHandle>;
   label: string;
   value: string;
   onChangeText: (text: string) => void;
   variant?: "search" | "definition";
 };
 
-export function SearchField({ label, variant = "search", ...inputProps }: SearchFieldProps) {
+export function SearchField({ ref, label, variant = "search", ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const colorProps = useInputColorProps();
   const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }));
   const [isFocused, setIsFocused] = useState(false);
   // A line height would misalign the text of a single-line input on iOS.
   const { fontFamily, fontSize } = TYPOGRAPHY[variant];
@@ -41,8 +47,7 @@ export function SearchField({ label, variant = "search", ...inputProps }: Search
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.muted}
-        selectionColor={colors.accent}
+        {...colorProps}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

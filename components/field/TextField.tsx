@@ -5,6 +5,7 @@ import { CARD_PADDING, RADIUS, SPACING } from "../../constants/layout";
 import { TYPOGRAPHY } from "../../constants/typography";
 import { cleanText } from "../../contract/text";
 import { useColors } from "../../hooks/useColors";
+import { useInputColorProps } from "../../hooks/useInputColorProps";
 import { AppText } from "../text/AppText";
 import { Field } from "./Field";
 
@@ -36,6 +37,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const colors = useColors();
+  const colorProps = useInputColorProps();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.accent : colors.hairline;
   const inputColors = {
@@ -51,8 +53,7 @@ export function TextField({
       <TextInput
         aria-label={label}
         aria-invalid={error !== undefined}
-        placeholderTextColor={colors.muted}
-        selectionColor={colors.accent}
+        {...colorProps}
         // A multiline input grows instead, so that iOS scrolls the screen to keep the caret visible.
         scrollEnabled={false}
         {...inputProps}

@@ -17,6 +17,8 @@ export function AppTabs() {
       indicatorColor={colors.page}
       labelStyle={{ fontFamily: FONTS.regular }}
       labelVisibilityMode="labeled"
+      // iOS 18 and earlier find no scroll view below a header, and would keep the bar transparent.
+      disableTransparentOnScrollEdge
     >
       {TABS.map(({ name, icon, selectedIcon }) => (
         <NativeTabs.Trigger key={name} name={name}>

@@ -1,12 +1,14 @@
 import { useNavigation } from "expo-router";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { CARD_GAP, SPACING } from "../../constants/layout";
 import { DESCRIPTION_LENGTH, SEARCH_LENGTH } from "../../contract/limits";
 import { cleanText } from "../../contract/text";
+import { useTabPress } from "../../hooks/useTabPress";
 import { useOpenBestMatch } from "../../hooks/useWordSearch";
-import { SearchField } from "../field/SearchField";
+import { SearchField, type SearchFieldHandle } from "../field/SearchField";
 import { SegmentedControl } from "../field/SegmentedControl";
 
 const SEARCH_MODES = ["word", "reverse"] as const;
@@ -34,6 +36,8 @@ export function SearchBar({ text, mode, onChangeText, onChangeMode }: SearchBarP
   const { t } = useTranslation("search");
   const navigation = useNavigation();
   const openBestMatch = useOpenBestMatch();
+  const fieldRef = useRef<SearchFieldHandle>(null);
+  useTabPress(() => fieldRef.current?.focus());
 
   function submitQuery() {
     const query = cleanText(text);
@@ -45,6 +49,7 @@ export function SearchBar({ text, mode, onChangeText, onChangeMode }: SearchBarP
   return (
     <View style={styles.bar}>
       <SearchField
+        ref={fieldRef}
         label={t(`fieldLabels.${mode}`)}
         {...(mode === "reverse" && DESCRIPTION_FIELD_PROPS)}
         // Native tabs mount this screen at launch, behind Home.

@@ -1,0 +1,11 @@
+import { useNavigation } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
+
+type TabNavigation = { addListener(eventName: "tabPress", listener: () => void): () => void };
+
+/** Calls `onPress` when the calling screen's tab is pressed, even if it is already selected. */
+export function useTabPress(onPress: () => void): void {
+  const navigation = useNavigation<TabNavigation>();
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => navigation.addListener("tabPress", () => handlePress()), [navigation]);
+}
