@@ -17,6 +17,11 @@ export async function findPortugueseVoice(): Promise<Voice | null> {
 export async function speakText(text: string, { language, identifier }: Voice): Promise<void> {
   // `speak` queues utterances, so repeated presses would pile up.
   await stop();
-  // iOS uses the user's preferred voice for `language`; Android ignores the tag's region.
-  speak(text, { language, voice: Platform.OS === "ios" ? undefined : identifier });
+  speak(text, {
+    language,
+    // iOS uses the user's preferred voice for `language`; Android ignores the tag's region.
+    voice: Platform.OS === "ios" ? undefined : identifier,
+    // On iOS, silent mode mutes the app's default audio session.
+    useApplicationAudioSession: false,
+  });
 }

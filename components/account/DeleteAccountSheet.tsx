@@ -21,7 +21,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       onCancel={onClose}
     >
       <AppText>{t("deletion.message")}</AppText>
-      <AppText aria-live="polite">
+      <AppText accessibilityLiveRegion="polite">
         {t(deletesPublished ? "deletion.deletesPublished" : "deletion.keepsPublished")}
       </AppText>
       <Checkbox

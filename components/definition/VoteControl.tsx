@@ -25,7 +25,7 @@ export function VoteControl({ definition, isDisabled }: VoteControlProps) {
       />
       <AppText
         testID="score"
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         font={myVote === null ? "regular" : "semibold"}
         color={myVote === null ? "muted" : "accent"}
         style={styles.score}

@@ -4,7 +4,8 @@ import { AppText } from "../text/AppText";
 export function FieldError({ message }: { message: string }) {
   useIosAnnouncement(message);
   return (
-    <AppText role="alert" aria-live="assertive" variant="gloss" color="negative">
+    // Unlike View, a native Text ignores aria-live.
+    <AppText role="alert" accessibilityLiveRegion="assertive" variant="gloss" color="negative">
       {message}
     </AppText>
   );

@@ -9,7 +9,7 @@ export function PermissionHint() {
   const { t } = useTranslation("reminder");
   return (
     <View style={styles.hint}>
-      <AppText role="alert" variant="gloss" color="muted">
+      <AppText role="alert" accessibilityLiveRegion="polite" variant="gloss" color="muted">
         {t("permissionHint")}
       </AppText>
       {Platform.OS !== "web" && (

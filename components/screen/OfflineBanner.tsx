@@ -15,7 +15,12 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <View accessible role="alert" style={[styles.banner, { backgroundColor: colors.ink }]}>
+    <View
+      accessible
+      role="alert"
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors.ink }]}
+    >
       <Icon name="offline" size={16} color="page" />
       <AppText variant="note" font="semibold" color="page">
         {t("offline")}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import type { WordClass } from "../../contract/grammar";
 import type { ReverseFilters } from "../../hooks/useReverseSearch";
@@ -20,6 +21,11 @@ export function ReverseFilterBar({ filters, onChange }: ReverseFilterBarProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const letter = filters.initial?.toUpperCase();
 
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
   function updateFilters(changes: ReverseFilters) {
     playSelectionHaptic();
     setIsSheetOpen(false);
@@ -34,7 +40,7 @@ export function ReverseFilterBar({ filters, onChange }: ReverseFilterBarProps) {
           surface="page"
           label={letter ? t("reverse.selectedInitial", { letter }) : t("reverse.initialFilter")}
           isSelected={letter !== undefined}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={openSheet}
         />
         {FILTER_CLASSES.map((wordClass) => {
           const isSelected = wordClass === filters.class;

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
@@ -11,17 +12,20 @@ import { AppText } from "../text/AppText";
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
-/** A modal bottom sheet. It is open while it is mounted. */
+/** A modal bottom sheet. It is open while it is mounted and its screen is focused. */
 export function Sheet({ title, onClose, children }: SheetProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  // A widget or a reminder can open another screen, which a native modal would cover.
+  const isScreenFocused = useIsFocused();
   const margins = {
     marginTop: insets.top + SPACING.medium,
     marginBottom: insets.bottom + SPACING.medium,
   };
   return (
     <Modal
+      visible={isScreenFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -34,6 +38,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       >
         <Animated.View
           entering={FadeInDown.duration(180)}
+          onAccessibilityEscape={onClose}
           style={[styles.sheet, margins, { backgroundColor: colors.card }]}
         >
           <View style={styles.header}>
