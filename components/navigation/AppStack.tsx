@@ -8,6 +8,7 @@ import { useColors } from "../../hooks/useColors";
 import { useInitialHistoryEntry } from "../../hooks/useInitialHistoryEntry";
 import { useReminderTaps } from "../../hooks/useReminderTaps";
 import { ToastHost } from "../feedback/ToastHost";
+import { CrashScreen } from "../screen/CrashScreen";
 
 export function AppStack() {
   const colors = useColors();
@@ -20,7 +21,10 @@ export function AppStack() {
       <StatusBar style="auto" />
       <View style={[styles.page, { backgroundColor: colors.page }]}>
         <View style={styles.column}>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack
+            unstable_screenErrorBoundary={CrashScreen}
+            screenOptions={{ headerShown: false }}
+          />
           <ToastHost />
         </View>
       </View>
