@@ -1,9 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect } from "react";
-import { AppState } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import type { UserChanges } from "../contract/accounts";
+import { runNowAndOnForeground } from "../services/app-state";
 import { syncAccount } from "../stores/account-sync";
 import { useConnectionStore } from "../stores/connection-store";
 import { reportExpiredSession } from "../stores/member-actions";
@@ -32,12 +32,6 @@ export function useAccountSync(): void {
     if (token === undefined || isOffline) {
       return undefined;
     }
-    mutate({});
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "active") {
-        mutate({});
-      }
-    });
-    return () => subscription.remove();
+    return runNowAndOnForeground(() => mutate({}));
   }, [mutate, token, settings, isOffline]);
 }

@@ -4,7 +4,7 @@ import type { WordClass } from "../contract/grammar";
 import { useDebouncedValue } from "./useDebouncedValue";
 import { useServices } from "./useServices";
 
-export const REVERSE_DEBOUNCE_MS = 250;
+const REVERSE_DEBOUNCE_MS = 250;
 
 export type ReverseFilters = { class?: WordClass; initial?: string };
 

@@ -1,3 +1,4 @@
+import { APP_SCHEME } from "../constants/links";
 import { routes, type RouteInput } from "../contract/routes";
 
 const LINK_PATH_PREFIX = "/sign-in#";
@@ -12,7 +13,7 @@ export function parseSignInFragment(fragment: string): Credentials | null {
 
 /** Returns the sign-in link that opens the phone app. */
 export function createAppSignInUrl(credentials: Credentials) {
-  return `verbete://sign-in#${new URLSearchParams(credentials).toString()}` as const;
+  return `${APP_SCHEME}://sign-in#${new URLSearchParams(credentials).toString()}` as const;
 }
 
 /** Returns the path and fragment of `url` if it is a sign-in link, and null otherwise. */

@@ -4,7 +4,7 @@ import { FlatList } from "react-native";
 
 import { CARD_GAP } from "../../constants/layout";
 import { useScrollContentStyle } from "../../hooks/useScrollContentStyle";
-import { ErrorState } from "../feedback/ErrorState";
+import { loadNextPage, PagingFooter } from "../feedback/PagingFooter";
 import { PullToRefresh } from "../screen/PullToRefresh";
 import { SubmissionSkeleton } from "./SubmissionSkeleton";
 
@@ -27,33 +27,20 @@ export function SubmissionList<Item>({
 }: SubmissionListProps<Item>) {
   const contentStyle = useScrollContentStyle();
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      void query.fetchNextPage();
-    }
-  }
-
-  function renderFooter() {
-    if (query.isFetchingNextPage) {
-      return <SubmissionSkeleton cardCount={1} />;
-    }
-    if (query.isError) {
-      const retry = query.isFetchNextPageError ? query.fetchNextPage : query.refetch;
-      return <ErrorState error={query.error} onRetry={retry} />;
-    }
-    if (!items) {
-      return <SubmissionSkeleton cardCount={3} />;
-    }
-    return items.length === 0 ? emptyState : null;
-  }
-
   return (
     <FlatList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => renderCard(item)}
-      ListFooterComponent={renderFooter()}
-      onEndReached={loadNextPage}
+      ListFooterComponent={
+        <PagingFooter
+          query={query}
+          isEmpty={items?.length === 0}
+          skeleton={<SubmissionSkeleton cardCount={items ? 1 : 3} />}
+          emptyState={emptyState}
+        />
+      }
+      onEndReached={() => loadNextPage(query)}
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       // A card's sheet is a descendant of this list, which would otherwise take its first tap.
       keyboardShouldPersistTaps="handled"

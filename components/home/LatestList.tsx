@@ -5,9 +5,8 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import { CARD_GAP } from "../../constants/layout";
 import { useLatestWordPages } from "../../hooks/useLatestWords";
 import { useScrollContentStyle } from "../../hooks/useScrollContentStyle";
-import { Button } from "../button/Button";
 import { EmptyState } from "../feedback/EmptyState";
-import { ErrorState } from "../feedback/ErrorState";
+import { loadNextPage, PagingFooter } from "../feedback/PagingFooter";
 import { GroupedWordRow } from "../word-list/GroupedWordRow";
 import { WordListSkeleton } from "../word-list/WordListSkeleton";
 import { getWordRowHeight } from "../word-list/WordRow";
@@ -18,26 +17,6 @@ export function LatestList() {
   const rowHeight = getWordRowHeight(useWindowDimensions().fontScale);
   const query = useLatestWordPages();
   const words = query.data?.pages.flatMap((page) => page.words) ?? [];
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isError) {
-      void query.fetchNextPage();
-    }
-  }
-
-  function renderFooter() {
-    if (query.isFetching) {
-      return <WordListSkeleton rowCount={3} />;
-    }
-    if (query.isError) {
-      const retry = query.hasNextPage ? query.fetchNextPage : query.refetch;
-      return <ErrorState error={query.error} onRetry={retry} />;
-    }
-    if (query.hasNextPage) {
-      return <Button variant="onPage" label={t("seeMore")} onPress={loadNextPage} />;
-    }
-    return words.length === 0 ? <EmptyState icon="home" message={t("noLatestWords")} /> : null;
-  }
 
   return (
     <LegendList
@@ -54,8 +33,15 @@ export function LatestList() {
           isLast={index === words.length - 1}
         />
       )}
-      onEndReached={loadNextPage}
-      ListFooterComponent={renderFooter()}
+      onEndReached={() => loadNextPage(query)}
+      ListFooterComponent={
+        <PagingFooter
+          query={query}
+          isEmpty={words.length === 0}
+          skeleton={<WordListSkeleton rowCount={3} />}
+          emptyState={<EmptyState icon="home" message={t("noLatestWords")} />}
+        />
+      }
       ListFooterComponentStyle={styles.footer}
       style={styles.list}
       contentContainerStyle={contentStyle}

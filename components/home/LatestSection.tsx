@@ -8,7 +8,7 @@ import { WordSection } from "../word-list/WordSection";
 
 /** `words` is undefined while loading. */
 export function LatestSection({ words }: { words: WordSummary[] | undefined }) {
-  const { t } = useTranslation("home");
+  const { t } = useTranslation(["home", "common"]);
   if (!words) {
     return (
       <>
@@ -17,6 +17,6 @@ export function LatestSection({ words }: { words: WordSummary[] | undefined }) {
       </>
     );
   }
-  const action = { label: t("seeMore"), onPress: () => router.navigate("/latest") };
+  const action = { label: t("common:seeMore"), onPress: () => router.navigate("/latest") };
   return <WordSection title={t("latestWords")} action={action} words={words} />;
 }

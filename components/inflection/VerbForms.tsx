@@ -8,7 +8,7 @@ import { AppText } from "../text/AppText";
 import type { TableCell } from "./conjugation-table";
 
 export const IRREGULAR_MARK = "*";
-export const MISSING_MARK = "—";
+const MISSING_MARK = "—";
 
 /** The forms of one cell. `prefix` precedes each, as "não" does in the negative imperative. */
 export function VerbForms({ cell, prefix = "" }: { cell: TableCell; prefix?: string }) {

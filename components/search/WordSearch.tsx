@@ -8,7 +8,7 @@ import { SearchIntro } from "./SearchIntro";
 import { SuggestionResults } from "./SuggestionResults";
 import { WordSection } from "../word-list/WordSection";
 
-const MAX_RECENT_WORDS = 10;
+const VISIBLE_RECENT_WORD_COUNT = 10;
 
 type WordSearchProps = {
   query: string;
@@ -26,7 +26,7 @@ function RecentWords({ onSelectExample }: Pick<WordSearchProps, "onSelectExample
     <WordSection
       title={t("word.recent")}
       action={{ label: t("word.clearRecent"), onPress: clear }}
-      words={words.slice(0, MAX_RECENT_WORDS)}
+      words={words.slice(0, VISIBLE_RECENT_WORD_COUNT)}
     />
   );
 }

@@ -7,6 +7,7 @@ export const common = {
   loading: "Loading",
   offline: "Offline",
   retry: "Try again",
+  seeMore: "See more",
   tabs: { index: "Home", search: "Search", favourites: "Favourites", settings: "Settings" },
   errors: {
     blockedOffline: "You’re offline. Try again when you’re back online.",

@@ -6,6 +6,5 @@ export const home = {
   popularWord: "Popular today",
   randomWord: "Random word",
   latestWords: "Latest words",
-  seeMore: "See more",
   noLatestWords: "No new words for now. Check back later.",
 };

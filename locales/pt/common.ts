@@ -7,6 +7,7 @@ export const common = {
   loading: "Carregando",
   offline: "Offline",
   retry: "Tentar de novo",
+  seeMore: "Ver mais",
   tabs: { index: "Início", search: "Buscar", favourites: "Favoritas", settings: "Ajustes" },
   errors: {
     blockedOffline: "Você está offline. Tente de novo quando a conexão voltar.",

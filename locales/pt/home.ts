@@ -6,6 +6,5 @@ export const home = {
   popularWord: "Mais vista hoje",
   randomWord: "Palavra aleatória",
   latestWords: "Recém-chegadas",
-  seeMore: "Ver mais",
   noLatestWords: "Nenhuma palavra nova por enquanto. Volte mais tarde.",
 };
