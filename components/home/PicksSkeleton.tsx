@@ -3,16 +3,24 @@ import { StyleSheet, View } from "react-native";
 import { CARD_GAP, CARD_PADDING } from "../../constants/layout";
 import { Card } from "../card/Card";
 import { SkeletonGroup, SkeletonLine } from "../feedback/Skeleton";
+import { useSecondaryCardLayout } from "./useSecondaryCardLayout";
 
-function SecondaryCardSkeleton() {
-  return (
-    <Card style={[styles.card, styles.column]}>
-      <SkeletonLine variant="section" width="70%" />
-      <SkeletonLine variant="cardTitle" width="80%" />
+function SecondaryPicksSkeleton() {
+  const { isStacked, cardWidth } = useSecondaryCardLayout([]);
+  const card = (
+    <Card style={[styles.card, { width: cardWidth }]}>
+      <SkeletonLine variant="section" width={90} />
+      <SkeletonLine variant="cardTitle" width={110} />
       <SkeletonLine variant="note" width="100%" />
-      <SkeletonLine variant="note" width="90%" />
+      {!isStacked && <SkeletonLine variant="note" width="90%" />}
       <SkeletonLine variant="note" width="50%" />
     </Card>
+  );
+  return (
+    <View style={[styles.group, !isStacked && styles.row]}>
+      {card}
+      {card}
+    </View>
   );
 }
 
@@ -30,10 +38,7 @@ export function PicksSkeleton() {
         <SkeletonLine variant="definition" width="96%" />
         <SkeletonLine variant="definition" width="70%" />
       </Card>
-      <View style={styles.row}>
-        <SecondaryCardSkeleton />
-        <SecondaryCardSkeleton />
-      </View>
+      <SecondaryPicksSkeleton />
     </SkeletonGroup>
   );
 }
@@ -42,6 +47,5 @@ const styles = StyleSheet.create({
   group: { gap: CARD_GAP },
   card: { gap: 0, paddingTop: CARD_PADDING },
   tiles: { flexDirection: "row", gap: 5, paddingVertical: 5 },
-  row: { flexDirection: "row", gap: CARD_GAP },
-  column: { flex: 1 },
+  row: { flexDirection: "row" },
 });
