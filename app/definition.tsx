@@ -1,8 +1,8 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import { useTranslation } from "react-i18next";
 
+import { DefinitionCreator } from "../components/definition-form/DefinitionCreator";
 import { DefinitionEditor } from "../components/definition-form/DefinitionEditor";
-import { DefinitionForm } from "../components/definition-form/DefinitionForm";
 import { Screen } from "../components/screen/Screen";
 import { wordIdSchema } from "../contract/input";
 
@@ -18,7 +18,7 @@ export default function DefinitionRoute() {
       {params.definitionId ? (
         <DefinitionEditor wordId={wordId} definitionId={params.definitionId} />
       ) : (
-        <DefinitionForm wordId={wordId} />
+        <DefinitionCreator wordId={wordId} />
       )}
     </Screen>
   );

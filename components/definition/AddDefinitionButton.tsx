@@ -8,7 +8,7 @@ export function AddDefinitionButton({ wordId }: { wordId: string }) {
   const { t } = useTranslation("word");
 
   function openForm() {
-    router.push({ pathname: "/definition", params: { wordId } });
+    router.navigate({ pathname: "/definition", params: { wordId } });
   }
 
   return <Button icon="add" label={t("definitions.add")} onPress={() => runAsMember(openForm)} />;

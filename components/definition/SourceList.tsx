@@ -27,7 +27,7 @@ export function SourceList({ entry }: { entry: WordEntry }) {
     <>
       <SectionHeader
         title={t("sources")}
-        action={{ label: t("aboutSources"), onPress: () => router.push("/about/sources") }}
+        action={{ label: t("aboutSources"), onPress: () => router.navigate("/about/sources") }}
       />
       {sources.length > 0 && (
         <RowGroup>

@@ -8,13 +8,12 @@ import { useSuggestions } from "../../hooks/useWordSearch";
 import { openWord } from "../../services/navigation";
 import { useConnectionStore } from "../../stores/connection-store";
 import { TextButton } from "../button/TextButton";
-import { AddDefinitionButton } from "../definition/AddDefinitionButton";
-import { EmptyState } from "../feedback/EmptyState";
 import { ErrorState } from "../feedback/ErrorState";
 import { StaleContent } from "../feedback/StaleContent";
 import { WordListSkeleton } from "../word-list/WordListSkeleton";
 import { WordSection } from "../word-list/WordSection";
 import { CachedMatches } from "./CachedMatches";
+import { NoSuggestions } from "./NoSuggestions";
 
 const SKELETON_ROW_COUNT = 4;
 
@@ -62,16 +61,7 @@ export function SuggestionResults({ query, onSearchByMeaning }: SuggestionResult
     );
   }
   if (data.words.length === 0) {
-    return (
-      <EmptyState
-        icon="search"
-        title={t("word.noResultsTitle")}
-        message={t("word.noResultsMessage")}
-      >
-        <AddDefinitionButton wordId={query} />
-        <TextButton label={t("word.searchByMeaning")} onPress={onSearchByMeaning} />
-      </EmptyState>
-    );
+    return <NoSuggestions query={query} onSearchByMeaning={onSearchByMeaning} />;
   }
   return (
     <StaleContent isStale={isPlaceholderData}>

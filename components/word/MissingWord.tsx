@@ -2,6 +2,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { SEARCH_LENGTH } from "../../contract/limits";
+import { isValidNewLemma } from "../../contract/new-lemma";
 import type { WordNotFound } from "../../contract/words";
 import { SectionHeader } from "../card/SectionHeader";
 import { Card } from "../card/Card";
@@ -23,10 +25,16 @@ export function MissingWord({ wordId, details }: { wordId: string; details: Word
         <AppText role="heading" aria-level={2} variant="rowTitle">
           {t("title")}
         </AppText>
-        <AppText color="muted" style={styles.message}>
-          {t("message")}
-        </AppText>
-        <AddDefinitionButton wordId={wordId} />
+        {isValidNewLemma(wordId) ? (
+          <>
+            <AppText color="muted" style={styles.message}>
+              {t("message")}
+            </AppText>
+            <AddDefinitionButton wordId={wordId} />
+          </>
+        ) : (
+          <AppText color="muted">{t("invalidLemma", SEARCH_LENGTH)}</AppText>
+        )}
       </Card>
       {pendingDefinitions.length > 0 && <SectionHeader title={t("proposals")} />}
       {pendingDefinitions.map((definition) => (

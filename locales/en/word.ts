@@ -52,6 +52,8 @@ export const word = {
   notFound: {
     title: "No entry yet",
     message: "Do you know this word? Write its first definition.",
+    invalidLemma:
+      "To propose a new word, use only letters, numbers, spaces, hyphens and apostrophes, up to {{max}} characters.",
     nearWords: "Similar words",
     external: "External source · 1913",
     externalHint: "From a dictionary of 1913. Its spelling and meanings are those of the time.",

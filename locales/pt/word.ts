@@ -52,6 +52,8 @@ export const word = {
   notFound: {
     title: "Ainda sem verbete",
     message: "Conhece esta palavra? Escreva a primeira definição.",
+    invalidLemma:
+      "Para propor uma palavra nova, use só letras, números, espaços, hifens e apóstrofos, até {{max}} caracteres.",
     nearWords: "Palavras parecidas",
     external: "Fonte externa · 1913",
     externalHint: "De um dicionário de 1913. A grafia e os sentidos são os da época.",

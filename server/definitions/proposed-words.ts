@@ -1,19 +1,10 @@
 import { sql } from "kysely";
 
 import type { WordClass } from "../../contract/grammar";
-import { SEARCH_LENGTH } from "../../contract/limits";
+import { isValidNewLemma } from "../../contract/new-lemma";
 import { getSearchKey, normalizeText } from "../../contract/text";
 import type { Database } from "../database/connection";
 import { ApiError } from "../http/api-error";
-
-const LEMMA_CHARACTERS = /^[\p{Script=Latin}\d '-]+$/u;
-const LETTER_OR_DIGIT = /[\p{L}\d]/u;
-
-function isValidLemma(lemma: string): boolean {
-  return (
-    lemma.length <= SEARCH_LENGTH.max && LEMMA_CHARACTERS.test(lemma) && LETTER_OR_DIGIT.test(lemma)
-  );
-}
 
 /** Inserts `lemma` as an unpublished word unless it exists. In both cases its row ends up locked. */
 export async function proposeWord(
@@ -21,7 +12,7 @@ export async function proposeWord(
   lemma: string,
   wordClass: WordClass,
 ): Promise<void> {
-  if (!isValidLemma(lemma)) {
+  if (!isValidNewLemma(lemma)) {
     throw new ApiError("invalid_lemma");
   }
   // Unlike `doNothing`, the no-op update locks the row, so a concurrent request cannot delete it.
