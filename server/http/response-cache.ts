@@ -1,16 +1,20 @@
 import type { FastifyReply } from "fastify";
 import { LRUCache } from "lru-cache";
 
-const MAX_CACHED_CHARACTERS = 32_000_000;
+const MAX_CACHE_BYTES = 48 * 1024 * 1024;
 const MAX_CACHED_RESPONSES = 50_000;
 
 export type ResponseCache = ReturnType<typeof createResponseCache>;
 
+/** Avoids `Buffer.from(string)`, whose result would retain a whole slab of Node's buffer pool. */
+function serializeResponse(response: object): Buffer {
+  return Buffer.from(new TextEncoder().encode(JSON.stringify(response)).buffer);
+}
+
 /** Caches serialized responses that are the same for every user. */
 export function createResponseCache() {
-  // Bodies are strings, because each small Buffer would retain a whole slab of Node's buffer pool.
-  const bodies = new LRUCache<string, string>({
-    maxSize: MAX_CACHED_CHARACTERS,
+  const bodies = new LRUCache<string, Buffer>({
+    maxSize: MAX_CACHE_BYTES,
     sizeCalculation: (body, key) => body.length + key.length,
     max: MAX_CACHED_RESPONSES,
   });
@@ -37,7 +41,7 @@ export function createResponseCache() {
     let body = bodies.get(key);
     if (!body) {
       const startGeneration = generation;
-      body = JSON.stringify(await loadResponse());
+      body = serializeResponse(await loadResponse());
       // A response loaded across a clear() may predate the change that caused it.
       if (isEnabled && generation === startGeneration) {
         bodies.set(key, body);

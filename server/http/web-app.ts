@@ -16,8 +16,15 @@ export async function registerWebApp(
   { webDirectory }: { webDirectory: string },
 ): Promise<void> {
   await app.register(helmet, {
-    // Every resource is same-origin, so an upgrade would only break a server reached over HTTP.
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
+    contentSecurityPolicy: {
+      directives: {
+        fontSrc: ["'self'"],
+        // react-native-web writes inline styles.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        // Every resource is same-origin, so an upgrade would only break a server reached over HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
   });
   await app.register(staticFiles, {
     root: webDirectory,
