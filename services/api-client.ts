@@ -16,9 +16,12 @@ export type ApiClient = {
   ): Promise<RouteOutput<Name>>;
 };
 
-type RequestParts = { params?: object; querystring?: object; body?: unknown };
+export type RequestParts = { params?: object; querystring?: object; body?: unknown };
 
-function buildPath(template: string, { params = {}, querystring = {} }: RequestParts): string {
+export function buildPath(
+  template: string,
+  { params = {}, querystring = {} }: RequestParts,
+): string {
   let path = template;
   for (const [name, value] of Object.entries(params)) {
     path = path.replace(`:${name}`, encodeURIComponent(value));

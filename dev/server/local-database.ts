@@ -62,6 +62,16 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   );
 }
 
+/** PostgreSQL refuses the copy while another session is connected to `sourceUrl`. */
+export async function copyDatabase(sourceUrl: string, copyUrl: string): Promise<void> {
+  const sourceName = escapeIdentifier(getDatabaseName(sourceUrl));
+  const copyName = escapeIdentifier(getDatabaseName(copyUrl));
+  await runStatement(
+    replaceDatabaseName(sourceUrl, "postgres"),
+    `create database ${copyName} template ${sourceName}`,
+  );
+}
+
 export async function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
   await runStatement(

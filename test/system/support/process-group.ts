@@ -1,14 +1,19 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 
+const DEFAULT_VARIABLES: Partial<NodeJS.ProcessEnv> = {
+  NODE_ENV: undefined,
+  npm_config_update_notifier: "false",
+};
+
 export type ProcessGroup = ReturnType<typeof startProcessGroup>;
 
 /** Runs `commandLine` in its own process group, without a terminal, and collects its output. */
 export function startProcessGroup(commandLine: string, variables: object, directory = ".") {
-  const [command, ...commandArguments] = commandLine.split(" ");
+  const [command = "", ...commandArguments] = commandLine.split(" ");
   const leader = spawn(command, commandArguments, {
     cwd: directory,
-    env: { ...process.env, NODE_ENV: undefined, npm_config_update_notifier: "false", ...variables },
+    env: { ...process.env, ...DEFAULT_VARIABLES, ...variables },
     stdio: ["ignore", "pipe", "pipe"],
     detached: true,
   });
@@ -45,5 +50,5 @@ export function startProcessGroup(commandLine: string, variables: object, direct
     return completion;
   }
 
-  return { completion, waitForOutput, signalLeader, signalGroup };
+  return { pid: leader.pid!, completion, waitForOutput, signalLeader, signalGroup };
 }

@@ -21,7 +21,7 @@ export async function startSmtpInbox() {
     },
     async onData(stream, { envelope }, callback) {
       const [, code] = /^Subject: .*?(\d{6})/m.exec(await text(stream))!;
-      codesByRecipient.set(envelope.rcptTo[0].address, code);
+      codesByRecipient.set(envelope.rcptTo[0]!.address, code!);
       callback();
     },
   });
