@@ -5,13 +5,15 @@ import type { CommunityTables } from "./tables/community";
 import type { DictionaryTables } from "./tables/dictionary";
 import type { PickTables } from "./tables/picks";
 import type { RelationTables } from "./tables/relations";
+import type { ReverseTables } from "./tables/reverse";
 import type { SearchTables } from "./tables/search";
 
 export type Tables = DictionaryTables &
   CommunityTables &
   PickTables &
   SearchTables &
-  RelationTables;
+  RelationTables &
+  ReverseTables;
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;

@@ -7,6 +7,7 @@ import { communityMigration } from "./migrations/002-community";
 import { picksMigration } from "./migrations/003-picks";
 import { searchMigration } from "./migrations/004-search";
 import { relationsMigration } from "./migrations/005-relations";
+import { reverseMigration } from "./migrations/006-reverse";
 
 /** A released migration is never edited: a schema change appends a new one. */
 const STATEMENTS_BY_NAME = {
@@ -15,6 +16,7 @@ const STATEMENTS_BY_NAME = {
   "003-picks": picksMigration,
   "004-search": searchMigration,
   "005-relations": relationsMigration,
+  "006-reverse": reverseMigration,
 };
 
 /** Applies pending migrations in one transaction, under a lock that other processes wait for. */

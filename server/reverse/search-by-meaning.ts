@@ -1,56 +1,66 @@
-import { sql } from "kysely";
+import uniqBy from "lodash/uniqBy";
 
-import type { WordClass } from "../../contract/grammar";
 import { MAX_REVERSE_RESULTS } from "../../contract/limits";
 import type { ReverseMatch, ReverseResult } from "../../contract/search";
 import type { Database } from "../database/connection";
-import { listMainWords } from "../search/main-words";
+import { findCandidates } from "./find-candidates";
+import { findMemberCandidates } from "./member-postings";
+import { type Description, parseDescription } from "./parse-description";
+import { removeQuestionFrame } from "./phrasing";
+import { type RankedWord, rankWords } from "./rank-words";
+import { readCandidates } from "./read-candidates";
+import type { ReverseFilters } from "./read-postings";
+import { removeSlurs } from "./remove-slurs";
+import { isModifier, listTokens } from "./tokens";
 
-export type ReverseFilters = { class?: WordClass; initial?: string };
+const MIN_HIGHLIGHTED_SIMILARITY = 0.3;
+const MIN_CONTEXT_ONLY_CONFIDENCE = 0.3;
 
-/** Returns one alternation per key, of every form of the lemmas that the key may belong to. */
-async function listFormPatterns(database: Database, keys: string[]): Promise<string[]> {
-  const { rows } = await sql<{ pattern: string }>`
-    select string_agg(distinct form, '|') as pattern
-    from unnest(${keys}::text[]) as key
-    cross join lateral (
-      select key as id
-      union select id from words where search_key = key
-      union select word_id from forms where search_key = key
-    ) as lemmas
-    cross join lateral (select id as form union select form from forms where word_id = id) as spellings
-    where form !~ '[[:punct:]]'
-    group by key
-  `.execute(database);
-  return rows.map(({ pattern }) => pattern);
+/** The context of a word may derive from its hidden definition, so it cannot list that word alone. */
+function isListed({ word, hasMatchingSense, confidence }: RankedWord): boolean {
+  return hasMatchingSense || (confidence >= MIN_CONTEXT_ONLY_CONFIDENCE && !word.hasHiddenSense);
 }
 
+function createMatch({ word, sense }: RankedWord, { similarities }: Description): ReverseMatch {
+  const highlights = listTokens(sense.text)
+    .filter(
+      (_, index) => (similarities.get(sense.terms[index] ?? "") ?? 0) >= MIN_HIGHLIGHTED_SIMILARITY,
+    )
+    .map(({ text, start }) => ({ start, end: start + text.length }));
+  return {
+    id: word.id,
+    lemma: word.id,
+    gloss: word.gloss,
+    class: sense.class,
+    gender: sense.gender,
+    isSlang: sense.isSlang,
+    definition: sense.text,
+    highlights,
+  };
+}
+
+/** Finds the words that `normalizedText` describes, best first. */
 export async function searchByMeaning(
   database: Database,
-  description: string,
+  normalizedText: string,
   filters: ReverseFilters,
 ): Promise<ReverseResult> {
-  const keys = listMainWords(description.replace(/[^a-z0-9]+/g, " "));
-  const patterns = await listFormPatterns(database, keys);
-  const { rows } = await sql<Omit<ReverseMatch, "highlights">>`
-    select id, id as lemma, gloss, class, gender, is_slang as "isSlang", definition
-    from words join (
-      select distinct on (word_id) word_id, text as definition, count(*) as match_count
-      from unnest(${patterns}::text[]) as pattern
-      join definitions on is_visible and text ~* ('\\m(' || pattern || ')\\M')
-      where class = coalesce(${filters.class}, class)
-      group by id order by word_id, match_count desc, position
-    ) as matches on word_id = id
-    where starts_with(normalized, ${filters.initial ?? ""}) and not is_offensive
-    order by match_count desc, frequency desc, id limit ${MAX_REVERSE_RESULTS}
-  `.execute(database);
-  const formPattern = new RegExp(`(?<!\\p{L})(${patterns.join("|")})(?!\\p{L})`, "giu");
-  const words = rows.map((row) => ({
-    ...row,
-    highlights: Array.from(row.definition.matchAll(formPattern), ({ 0: form, index }) => ({
-      start: index,
-      end: index + form.length,
-    })),
-  }));
-  return { words, hasOnlyStopwords: keys.length === 0 };
+  const text = removeQuestionFrame(normalizedText);
+  const tokens = listTokens(text);
+  if (tokens.every(({ key }) => isModifier(key))) {
+    return { words: [], hasOnlyStopwords: true };
+  }
+  const description = await parseDescription(database, text, tokens);
+  const candidates = await Promise.all([
+    findCandidates(database, description, filters),
+    findMemberCandidates(database, description, filters),
+  ]);
+  const words = await readCandidates(database, candidates.flat(), filters);
+  const rankedWords = removeSlurs(rankWords(words, description).filter(isListed), description);
+  return {
+    words: uniqBy(rankedWords, ({ word }) => word.id)
+      .slice(0, MAX_REVERSE_RESULTS)
+      .map((word) => createMatch(word, description)),
+    hasOnlyStopwords: false,
+  };
 }

@@ -1,3 +1,4 @@
+import { reverseStep } from "../../reverse/indexing/reverse-step";
 import { expressionTermsStep } from "../../search/expression-terms";
 import { relationsStep } from "../relations/relations-step";
 import { detailsStep } from "./details-step";
@@ -12,5 +13,6 @@ export const RANKING_STEPS: RankingStep[] = [
   detailsStep,
   rhymesStep,
   relationsStep,
+  reverseStep,
   externalWordsStep,
 ];
