@@ -1,3 +1,5 @@
+import { networkInterfaces } from "node:os";
+
 import { createDatabase } from "../../server/database/connection";
 import { registerShutdown } from "../../server/shutdown";
 import { assertPortIsFree, exitWithStartupError } from "../../server/startup-errors";
@@ -8,6 +10,13 @@ import { readDevSettings } from "./dev-settings";
 import { DEV_DATABASE_URL } from "./local-database";
 import { prepareDatabase } from "./prepare-database";
 import { seedDemoActivity } from "./seed-demo-activity";
+
+function listExpoGoUrls(appPort: number): string[] {
+  return Object.values(networkInterfaces())
+    .flatMap((addresses = []) => addresses)
+    .filter(({ family, internal }) => family === "IPv4" && !internal)
+    .map(({ address }) => `exp://${address}:${appPort}`);
+}
 
 async function startDevelopment(): Promise<void> {
   const settings = readDevSettings();
@@ -41,6 +50,9 @@ async function startDevelopment(): Promise<void> {
   Sign-in codes  ${serverUrl}/dev/mailbox
   Test logins    ${DEMO_MEMBER.email}, ${DEMO_MODERATOR.email}
 `);
+  if (settings.isOpenToLan) {
+    console.log(`  In Expo Go     ${listExpoGoUrls(appPort).join(", ")}\n`);
+  }
 }
 
 startDevelopment().catch(exitWithStartupError);

@@ -52,6 +52,7 @@ beforeAll(async () => {
     ],
   });
   publishedId = (await createPublishedDefinition(server)).id;
+  // Prints the cause of any 500.
   server.app.log.level = "error";
 });
 afterAll(() => server.close());
