@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { TextButton } from "../../components/button/TextButton";
 import { FavouriteList } from "../../components/favourites/FavouriteList";
@@ -24,6 +25,7 @@ export default function FavouritesRoute() {
           <TextButton
             label={t(isEditing ? "favourites:done" : "favourites:edit")}
             onPress={() => setIsEditing(!isEditing)}
+            style={styles.editButton}
           />
         )}
       </ScreenHeader>
@@ -37,3 +39,7 @@ export default function FavouritesRoute() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { alignItems: "flex-end" },
+});

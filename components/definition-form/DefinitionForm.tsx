@@ -65,7 +65,7 @@ export function DefinitionForm({
         />
       </ScreenHeader>
       <ScreenScrollView>
-        <Headword lemma={wordId} availableWidth={contentWidth} />
+        <Headword lemma={wordId} availableWidth={contentWidth} style={styles.headword} />
         <TextField
           ref={textInputRef}
           multiline
@@ -106,5 +106,6 @@ export function DefinitionForm({
 }
 
 const styles = StyleSheet.create({
+  headword: { marginTop: SPACING.small },
   textInput: { minHeight: 104 },
 });

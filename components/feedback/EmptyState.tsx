@@ -21,7 +21,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
           {title}
         </AppText>
       )}
-      <AppText color="muted" style={styles.text}>
+      <AppText color="muted" style={[styles.text, styles.message]}>
         {message}
       </AppText>
       {children}
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
   },
   iconFrame: { padding: SPACING.large, borderRadius: RADIUS.card },
   text: { textAlign: "center", maxWidth: "100%" },
+  message: { width: 290, marginBottom: SPACING.tiny },
 });

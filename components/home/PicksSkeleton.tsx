@@ -36,7 +36,8 @@ export function PicksSkeleton() {
           <SkeletonLine variant="headword" width={44} />
         </View>
         <SkeletonLine variant="definition" width="96%" />
-        <SkeletonLine variant="definition" width="70%" />
+        <SkeletonLine variant="definition" width="90%" />
+        <SkeletonLine variant="definition" width="50%" />
       </Card>
       <SecondaryPicksSkeleton />
     </SkeletonGroup>

@@ -3,9 +3,13 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { useContentWidth } from "../../hooks/useContentWidth";
 import { goBack } from "../../services/navigation";
 import { IconButton } from "../button/IconButton";
 import { AppText } from "../text/AppText";
+
+// The content width that the back button and the longest title need at full size.
+const FULL_TITLE_MIN_WIDTH = 320;
 
 type ScreenHeaderProps = {
   title?: string;
@@ -23,6 +27,7 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const isCompact = useContentWidth() < FULL_TITLE_MIN_WIDTH && hasBackButton;
   return (
     <View style={styles.header}>
       {hasBackButton && (
@@ -30,7 +35,11 @@ export function ScreenHeader({
       )}
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="screenTitle" maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant={isCompact ? "cardTitle" : "screenTitle"}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </AppText>
         )}

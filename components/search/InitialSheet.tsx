@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "../../constants/layout";
 import { Chip } from "../field/Chip";
 import { Sheet } from "../sheet/Sheet";
 
@@ -29,7 +28,7 @@ export function InitialSheet({ initial, onSelect, onClose }: InitialSheetProps) 
               aria-checked={letter === initial}
               isSelected={letter === initial}
               onPress={() => onSelect(letter)}
-              style={letter !== undefined && styles.letter}
+              style={[styles.cell, letter === undefined && styles.wideCell]}
             />
           );
         })}
@@ -39,6 +38,7 @@ export function InitialSheet({ initial, onSelect, onClose }: InitialSheetProps) 
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.small },
-  letter: { minWidth: 47 },
+  grid: { flexDirection: "row", flexWrap: "wrap" },
+  cell: { minWidth: "20%", paddingHorizontal: 2 },
+  wideCell: { flexGrow: 1 },
 });

@@ -25,10 +25,15 @@ function estimateWidth(text: string): number {
   );
 }
 
-/** Returns the size at which the longest word of `lemma` fits one line and all of it about two. */
+/** Returns the size at which `lemma` fits two lines, broken only at a space or a hyphen. */
 export function getFittingFontSize(lemma: string, availableWidth: number): number {
-  const wordWidths = lemma.split(/[ -]/).map(estimateWidth);
-  return availableWidth / Math.max(...wordWidths, estimateWidth(lemma) / 2);
+  const words = lemma.split(/[ -]/);
+  const longerLineWidths = words.map((_, breakIndex) => {
+    const firstLine = words.slice(0, breakIndex).join(" ");
+    const secondLine = words.slice(breakIndex).join(" ");
+    return Math.max(estimateWidth(firstLine), estimateWidth(secondLine));
+  });
+  return availableWidth / Math.min(...longerLineWidths);
 }
 
 /** Shrinks `lemma` to fit `availableWidth`. */

@@ -5,7 +5,7 @@ import { SPACING } from "../../constants/layout";
 import { RowGroup } from "../card/RowGroup";
 import { AppText } from "../text/AppText";
 
-const STEPS = ["hold", Platform.OS === "ios" ? "findOnIos" : "find", "place"] as const;
+const STEPS = ["hold", Platform.OS === "ios" ? "findOnIos" : "find", "drag"] as const;
 
 export function SetupSteps() {
   const { t } = useTranslation("widgets");

@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { TYPOGRAPHY } from "../../constants/typography";
 import type { WordSummary } from "../../contract/word-summary";
 import { abbreviateClass } from "../../locales/abbreviate-class";
 import { Badge } from "../card/Badge";
@@ -12,9 +13,10 @@ type WordTitleProps = { word: WordSummary; badge?: string; tintedEnding?: string
 /** One line with the lemma, its abbreviated class and a badge. `badge` replaces the slang badge. */
 export function WordTitle({ word, badge, tintedEnding = "" }: WordTitleProps) {
   const { t } = useTranslation("grammar");
+  const lineHeight = TYPOGRAPHY.rowTitle.lineHeight * useWindowDimensions().fontScale;
   const endingStart = word.lemma.length - tintedEnding.length;
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, { height: Math.ceil(lineHeight) }]}>
       <AppText isPortuguese variant="rowTitle" numberOfLines={1} style={styles.lemma}>
         {word.lemma.slice(0, endingStart)}
         {tintedEnding !== "" && (
@@ -33,7 +35,14 @@ export function WordTitle({ word, badge, tintedEnding = "" }: WordTitleProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: SPACING.small },
-  lemma: { flexShrink: 1 },
+  // A class or badge that does not fit wraps out of view, so that it never truncates the lemma.
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    overflow: "hidden",
+    alignItems: "center",
+    gap: SPACING.small,
+  },
+  lemma: { maxWidth: "100%" },
   wordClass: { flexGrow: 1, flexShrink: 0, paddingTop: 2 },
 });

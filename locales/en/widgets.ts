@@ -9,7 +9,7 @@ export const widgets = {
     hold: "Touch and hold the home screen.",
     find: "Open Widgets and find Verbete.",
     findOnIos: "Tap Edit or +, open Widgets and find Verbete.",
-    place: "Pick one and drag it into place.",
+    drag: "Pick one and drag it into place.",
   },
   sizes: "Both come in small and medium. A tap opens the word.",
   phoneOnly: "Widgets are in the phone app.",

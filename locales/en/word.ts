@@ -63,7 +63,7 @@ export const word = {
     kinds: {
       family: "Same family",
       broader: "Is a kind of",
-      narrower: "Kinds of it",
+      narrower: "Kinds",
       part: "Parts",
       whole: "Part of",
       collective: "Collective",

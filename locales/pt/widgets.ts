@@ -9,7 +9,7 @@ export const widgets = {
     hold: "Toque e segure a tela inicial.",
     find: "Abra os widgets e procure Verbete.",
     findOnIos: "Toque em Editar ou em +, abra os widgets e procure Verbete.",
-    place: "Escolha um e arraste para a tela.",
+    drag: "Escolha um e arraste para a tela.",
   },
   sizes: "Os dois vêm nos tamanhos pequeno e médio. Um toque abre a palavra.",
   phoneOnly: "Os widgets ficam no aplicativo para celular.",
