@@ -2,6 +2,7 @@ import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, type TextInput } from "react-native";
 
+import { SPACING } from "../../constants/layout";
 import type { Definition } from "../../contract/definitions";
 import { DEFINITION_LENGTH, EXAMPLE_LENGTH } from "../../contract/limits";
 import { useContentWidth } from "../../hooks/useContentWidth";
