@@ -1,10 +1,8 @@
 import { type EvidenceMap, incrementSignal, raiseSignal, type Signal } from "./evidence";
-import { listDistantRelatives } from "./family";
 import type { VettedLink, WordNode } from "./word-graph";
 import { differsByNegativePrefix } from "./word-stems";
 
-const DISTANT_RELATIVE_WEIGHT = 0.4;
-/** Keep one chance meeting of two rare words from counting as a habit. */
+/** Both reduce the weight of a single co-occurrence of two rare words. */
 const COOCCURRENCE_DISCOUNT = 0.7;
 const CONTEXT_COUNT_SMOOTHING = 3;
 
@@ -69,9 +67,6 @@ function addFormEvidence(evidenceMap: EvidenceMap, word: WordNode): void {
       "negation",
       differsByNegativePrefix(word.lemma, target.lemma) ? 1 : 0,
     );
-  }
-  for (const target of listDistantRelatives(word)) {
-    raiseSignal(evidenceMap, target, "family", DISTANT_RELATIVE_WEIGHT);
   }
   for (const target of [...word.compounds, ...word.components]) {
     raiseSignal(evidenceMap, target, "compound", 1);

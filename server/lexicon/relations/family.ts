@@ -59,12 +59,14 @@ export function addRelatives(graph: WordGraph, { derivations, triples }: Lexicon
   }
 }
 
-/** Lists the relatives of each relative of `word`, if one stem is common to all three. */
-export function listDistantRelatives(word: WordNode): WordNode[] {
+/** Lists the relatives of each relative of `word`, if all three share a stem of `minStemLength`. */
+export function listDistantRelatives(word: WordNode, minStemLength = 0): WordNode[] {
   return word.relatives.flatMap((relative) => {
-    const commonStems = word.stems.filter((stem) => relative.stems.includes(stem));
-    return relative.relatives.filter(({ stems }) =>
-      stems.some((stem) => commonStems.includes(stem)),
+    const commonStems = word.stems.filter(
+      (stem) => stem.length >= minStemLength && relative.stems.includes(stem),
+    );
+    return relative.relatives.filter(
+      (other) => other !== word && other.stems.some((stem) => commonStems.includes(stem)),
     );
   });
 }

@@ -47,5 +47,6 @@ export const VAGUE_HEADS = new Set([
     classe categoria área espaço região zona campo linha base centro corpo sistema estrutura número
     figura título direito capacidade faculdade prática reunião coleção período tempo momento fase
     grau nível símbolo sinal marca representação produto material matéria agente autor dono
+    definição vida
   `),
 ]);

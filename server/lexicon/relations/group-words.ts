@@ -98,6 +98,14 @@ export const GROUP_CLUSTERS = [
     "escravo escravizado",
     "escravidão escravizar abolição alforria quilombo senzala cativeiro liberdade resistência",
   ),
+  createCluster(
+    "caipira sertanejo roceiro",
+    "roça interior sertão campo viola sítio fazenda rural sotaque",
+  ),
+  createCluster(
+    "autista autismo",
+    "neurodivergente neurodiversidade inclusão diagnóstico espectro desenvolvimento comunicação",
+  ),
   createCluster("anão", "nanismo estatura crescimento"),
   createCluster("obeso", "obesidade peso sobrepeso metabolismo nutrição"),
   createCluster(
@@ -105,7 +113,7 @@ export const GROUP_CLUSTERS = [
     "cabelo castanho grisalho pele tonalidade melanina",
   ),
   createCluster(
-    "português espanhol francês italiano inglês alemão grego russo holandês britânico europeu irlandês escocês sueco polonês suíço",
+    "português espanhol francês italiano inglês alemão grego russo holandês britânico europeu irlandês escocês sueco polonês suíço romano",
     "nacionalidade país idioma",
   ),
   createCluster(
@@ -138,16 +146,17 @@ export const GROUP_SYNONYM_SETS = [
   "heterossexual hétero",
   "ancião idoso",
   "loira loura",
+  "caipira roceiro sertanejo",
   "escravo escravizado cativo",
 ].map(parseWordList);
 
-/** Names that are dated, contested or also used as insults, and so have no cluster. */
+/** Names without a cluster: their own entries link them, or they are dated or used as insults. */
 const UNLINKED_GROUP_NAMES = parseWordList(`
-  preto preta mulato mulata caboclo cafuzo mameluco cafre negroide nego neguinho negão quilombola
+  branco preto preta mulato mulata caboclo cafuzo mameluco cafre negroide nego nega neguinho negão quilombola
   cigano cigana zíngaro gitano bugre esquimó pigmeu africano mouro sarraceno marrano gentio
   galego paraíba gringo ianque japa portuga carcamano favelado macumba macumbeiro rapariga
   bicha maricas pederasta pederastia sodomita sodomia efeminado afeminado lésbico hermafrodita
-  homossexualismo lesbianismo autista aleijado surdo-mudo leproso aidético silvícola prostituta
+  homossexualismo lesbianismo aleijado surdo-mudo leproso aidético silvícola prostituta
 `);
 
 export const GROUP_NAMES = new Set([

@@ -41,7 +41,9 @@ function canOfferFromGroup(
 /** Tells whether the entry of `word` may lead to `target` without prejudice or obscenity. */
 export function canOffer(word: WordNode, target: WordNode, evidence: Evidence): boolean {
   if (evidence.vetted) {
-    return !target.headword.isOffensive || word.headword.isOffensive;
+    return (
+      word.headword.isOffensive || !(target.headword.isOffensive || target.category === "sensitive")
+    );
   }
   if (target.category === "sensitive") {
     return word.category === "sensitive" && evidence.family === 1 && !target.headword.isOffensive;
@@ -56,6 +58,6 @@ export function canOffer(word: WordNode, target: WordNode, evidence: Evidence): 
     return evidence.vettedInReverse !== undefined && !isInsult(word.mainSense);
   }
   // From an insult or an obscenity, a link to vaca or piranha would rest on their blocked senses.
-  const isCoarse = word.category === "insult" || word.category === "sensitive";
-  return !(isCoarse && target.hasBlockedSense);
+  const isInsultOrSensitive = word.category === "insult" || word.category === "sensitive";
+  return !(isInsultOrSensitive && target.hasBlockedSense);
 }

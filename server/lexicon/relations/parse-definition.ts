@@ -19,7 +19,7 @@ export type ParsedDefinition<Word> = {
   opposite: Word | undefined;
 };
 
-const TOKEN = /\p{L}+(?:-(?!(?:se|lhes?|[ln]?[oa]s?)(?![\p{L}-]))\p{L}+)*/gu;
+const TOKEN = /\p{L}+(?:-(?!se\b)\p{L}+)*/gu;
 const PARENTHESES = / ?\([^)]*\)/g;
 const EQUIVALENT_FRAME = /^o mesmo que |-se$/g;
 

@@ -16,7 +16,7 @@ function joinPatterns(patterns: RegExp[]): RegExp {
 const PEOPLE_DEFINITION = joinPatterns([
   /^(o |a |que e )?(natural|habitante|nativo)( ou \w+)? d/,
   /^(individuo|membro|pessoa|indio|indigena)\b.{0,30}\b(povo|etnia|tribo|raca|seita)\b/,
-  /^(um |antigo |grande )?(povo|etnia|tribo|grupo etnico),? /,
+  /^(um |antigo |grande )?(povo|etnia|tribo|grupo etnico|autoctones|indigenas|indios),? /,
 ]);
 const DERIVED_FROM_GROUP_NAME = joinPatterns([
   /^(jud(ia|eu|enga)|a?cigan|baian[ai][dc]|galeg|indiad|bugr|portuguesad)/,
@@ -27,13 +27,15 @@ const GROUP_EPITHET = joinPatterns([
   /homossex|\bgays?\b|lesbic|[ae]femin|maricas|pederast|sodomi|travesti/,
   /\b(pessoa|individuo|homem|mulher|menino|crianca|gente|raca|pele|escravo)s? (de cor )?(negr|pret)/,
   /\b(d?os negros|de negros|mulat[oa]s?|mestic[oa] de|judeu|cigan[oa]s?|nordestinos?)\b/,
-  /^(negr|pret)o (que|de|velho)|^negros |^(o mesmo que )?mouro/,
+  /^(negr|pret)o (que|de|velho)|^negros |pele (\w+ )?(escura|morena)|^(o mesmo que )?mouro/,
 ]);
+const SEXUAL_ACT = /\b(ato sexual|sexualmente|copular?|coito)\b|masturba|orgasm/;
 const SENSITIVE_TEXT = joinPatterns([
+  SEXUAL_ACT,
   GROUP_EPITHET,
   /^((diz-se d[ae]|uma|a|grupo de) )?(mulher|moca|rapariga|garota)|prostitu|prostibulo|bordel|meretri/,
   /\b(penis|peniano|falo|vulva|vagina|anus|anal|nadegas?|bunda|de seios|testiculos?|genitalia)\b/,
-  /\b(sexo|sexual|sexuais|sexualmente|copular?|coito)\b|masturba|orgasm/,
+  /\b(sexo|sexual|sexuais)\b/,
   /pejorativ|depreciativ|xingamento|insulto (para|dirigido)/,
 ]);
 
@@ -48,6 +50,10 @@ export function isInsult({ labels }: Pick<Sense, "labels">): boolean {
 /** Tells whether `sense` applies its word to a group. The sources leave most such slurs unlabelled. */
 export function isGroupEpithet({ text }: SenseText): boolean {
   return matchesText(GROUP_EPITHET, text);
+}
+
+export function describesSexualAct({ text }: SenseText): boolean {
+  return matchesText(SEXUAL_ACT, text);
 }
 
 /** Tells whether `sense` may be an insult or an obscenity, judging by its text alone. */

@@ -18,5 +18,5 @@ export function rankRelations(word: WordNode, candidates: Candidate[]): Relation
     candidates.filter(({ target }) => !thesaurusIds.has(target.lemma)),
   );
   // Wikcionário has both "amigo da onça" and "amigo-da-onça".
-  return uniqBy([...thesaurus, ...related], ({ id }) => id.replaceAll("-", " "));
+  return uniqBy([...thesaurus, ...related], ({ id }) => id.replace(/[ -]/g, ""));
 }

@@ -29,7 +29,7 @@ const RULES: Record<ThesaurusKind, ThesaurusRules> = {
     scoreCandidate: scoreSynonym,
     minScore: -2,
     minFallbackScore: -2.9,
-    maxUnvettedCount: 14,
+    maxUnvettedCount: 18,
   },
   antonym: {
     vettedSignal: "vettedAntonym",
@@ -44,7 +44,7 @@ const RULES: Record<ThesaurusKind, ThesaurusRules> = {
 };
 
 /** For a word with an own entry, which already lists the words that matter. */
-const MIN_SUPPLEMENT_SCORE = 0;
+const MIN_SUPPLEMENT_SCORE = -0.5;
 const MAX_SPELLING_DISTANCE = 1;
 
 function isEligible(word: WordNode, { target, evidence }: Candidate, kind: ThesaurusKind): boolean {
@@ -56,15 +56,6 @@ function isEligible(word: WordNode, { target, evidence }: Candidate, kind: Thesa
   }
   // A word that an own entry calls a kind or a part of the target does not stand for it.
   return [kind, "associated", undefined].includes(findVettedLink(word, target)?.kind);
-}
-
-/** The reverse of a main sense's vetted synonym or antonym always scores high enough. */
-function scoreCandidate(word: WordNode, candidate: Candidate, kind: ThesaurusKind): number {
-  const rules = RULES[kind];
-  const score = rules.scoreCandidate(word, candidate);
-  return candidate.evidence[rules.vettedSignal] === 1
-    ? Math.max(score, MIN_SUPPLEMENT_SCORE)
-    : score;
 }
 
 function getMinScore(word: WordNode, kind: ThesaurusKind, index: number): number {
@@ -91,15 +82,16 @@ function chooseUnvettedTargets(
   candidates: Candidate[],
   kind: ThesaurusKind,
 ): WordNode[] {
+  const { scoreCandidate, vettedSignal, maxUnvettedCount } = RULES[kind];
   return candidates
     .filter((candidate) => isEligible(word, candidate, kind))
-    .map((candidate) => ({
-      target: candidate.target,
-      score: scoreCandidate(word, candidate, kind),
-    }))
+    .map((candidate) => ({ ...candidate, score: scoreCandidate(word, candidate) }))
     .sort((first, second) => second.score - first.score)
-    .slice(0, RULES[kind].maxUnvettedCount)
-    .filter(({ score }, index) => score >= getMinScore(word, kind, index))
+    .slice(0, maxUnvettedCount)
+    .filter(
+      ({ evidence, score }, index) =>
+        evidence[vettedSignal] === 1 || score >= getMinScore(word, kind, index),
+    )
     .map(({ target }) => target)
     .filter(
       (target) =>

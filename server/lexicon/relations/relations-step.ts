@@ -21,7 +21,7 @@ function* listRelationRows(lexicon: Lexicon) {
 
 export const relationsStep: RankingStep = {
   name: "relations",
-  version: 2,
+  version: 8,
   stageTables: async (lexicon, connection) => [
     await stageTable(connection, {
       table: "word_relations",

@@ -3,7 +3,10 @@ import type { WordNode } from "./word-graph";
 
 type SignalWeights = Partial<Record<Signal, number>>;
 
-/** A logistic model of whether one of our own entries would list a target. */
+/** Returns log-odds: 0 is an even chance, and 2 about seven in eight. */
+export type CandidateScorer = (word: WordNode, candidate: Candidate) => number;
+
+/** A logistic model. docs/related-words.md tells where the weights come from. */
 type ScoreModel = {
   intercept: number;
   signals: SignalWeights;
@@ -31,8 +34,7 @@ function createEvidenceScorer(weights: SignalWeights): (evidence: Evidence) => n
   };
 }
 
-/** The returned function gives log-odds: 0 is an even chance, and -2 about one in eight. */
-function createScorer(model: ScoreModel): (word: WordNode, candidate: Candidate) => number {
+function createScorer(model: ScoreModel): CandidateScorer {
   const scoreEvidence = createEvidenceScorer(model.signals);
   return (word, { target, evidence }) =>
     model.intercept +
@@ -68,6 +70,7 @@ export const scoreDirectEvidence = createEvidenceScorer({
   otherVotes: 0.8,
 });
 
+/** Estimates whether a reader would find the target related to the word. */
 export const scoreRelated = createScorer({
   intercept: -1.4,
   signals: {
@@ -80,7 +83,6 @@ export const scoreRelated = createScorer({
     compound: 1.8,
     sharedDefinitions: 1,
     sharedSentences: 6,
-    synonymVotes: 0.4,
     broaderVotes: 0.1,
     narrowerVotes: 0.6,
     partVotes: 0.7,
@@ -97,8 +99,9 @@ export const scoreRelated = createScorer({
   targetLinkCount: 0.25,
 });
 
+/** Estimates whether an own entry would list the target among its few synonyms. */
 export const scoreSynonym = createScorer({
-  intercept: -3.7,
+  intercept: -3.9,
   signals: {
     vettedSynonym: 3.1,
     vettedInReverse: -1,
@@ -108,7 +111,7 @@ export const scoreSynonym = createScorer({
     listedSynonym: 0.9,
     synonymVotes: 1.5,
     antonymVotes: -1,
-    similarity: 3.2,
+    similarity: 4.5,
   },
   frequency: 0.4,
   familiarity: 0.3,

@@ -27,6 +27,10 @@ export function isMarginal({ labels }: Sense): boolean {
   );
 }
 
+export function isFigurative(sense: Sense): boolean {
+  return sense.class === "expressão" || sense.labels.some((label) => FIGURATIVE_LABELS.has(label));
+}
+
 function getSenseWeight(word: WordNode, sense: Sense, index: number): number {
   if (index === 0) {
     return 1;
@@ -42,9 +46,7 @@ function getSenseWeight(word: WordNode, sense: Sense, index: number): number {
   if (isMarginal(sense)) {
     return weight * MARGINAL_SENSE_FACTOR;
   }
-  return sense.labels.some((label) => FIGURATIVE_LABELS.has(label))
-    ? weight * FIGURATIVE_SENSE_FACTOR
-    : weight;
+  return isFigurative(sense) ? weight * FIGURATIVE_SENSE_FACTOR : weight;
 }
 
 export function createSenseNodes(word: WordNode, graph: WordGraph): SenseNode[] {

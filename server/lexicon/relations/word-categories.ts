@@ -1,8 +1,14 @@
 import { TOPIC_LABELS } from "../../../contract/labels";
-import { getSearchKey } from "../../../contract/text";
+import { removeAccents } from "../../../contract/text";
 import type { Lexicon } from "../model/lexicon";
-import { hasSensitiveText, isGroupEpithet, isInsult, namesGroup } from "./prejudice";
-import { isMarginal } from "./sense-nodes";
+import {
+  describesSexualAct,
+  hasSensitiveText,
+  isGroupEpithet,
+  isInsult,
+  namesGroup,
+} from "./prejudice";
+import { isFigurative, isMarginal } from "./sense-nodes";
 import { isContentWord } from "./word-finder";
 import type { WordCategory, WordNode } from "./word-graph";
 
@@ -17,27 +23,50 @@ function containsGroupName({ components, mainSense }: WordNode): boolean {
 }
 
 function mayBeObscene(word: WordNode, { offensiveHints }: Lexicon): boolean {
+  const { headword, mainSense, components } = word;
+  if (word.isVetted) {
+    // Our entry may list an innocent phrase that Wikcionário defines only as sexual slang.
+    const isSensitiveSlang = isFigurative(mainSense) && hasSensitiveText(mainSense);
+    return !headword.ownEntry && (isSensitiveSlang || describesSexualAct(mainSense));
+  }
   return (
-    hasSensitiveText(word.mainSense) ||
-    [word, ...word.components].some(({ lemma, isVetted }) => !isVetted && offensiveHints.has(lemma))
+    hasSensitiveText(mainSense) ||
+    [word, ...components].some(({ lemma, isVetted }) => !isVetted && offensiveHints.has(lemma))
   );
 }
 
-/** Tells whether `word` is a rarer spelling, the feminine or the plural of another headword. */
-function isVariant({ lemma, mainSense, frequency }: WordNode, { lemmatize }: Lexicon): boolean {
+/** Tells whether `word` only points to another headword, or is its feminine or plural. */
+function isFormOfAnother(
+  { lemma, mainSense, frequency }: WordNode,
+  { lemmatize }: Lexicon,
+): boolean {
   if (mainSense.reference !== null) {
     return frequency === 0 || mainSense.text.startsWith("Feminino");
   }
-  const otherLemmas = lemmatize(lemma).flatMap((reading) =>
-    reading.lemma === lemma ? [] : reading.lemma,
-  );
-  return otherLemmas.some(
-    (other) =>
-      lemma === `${other}s` || (frequency === 0 && getSearchKey(other) === getSearchKey(lemma)),
+  return lemma.endsWith("s") && lemmatize(lemma).some((reading) => lemma === `${reading.lemma}s`);
+}
+
+/** Wikcionário keeps spellings such as feiúra and pólo beside today's. */
+function hasObsoleteAccent(
+  { lemma, mainClass, frequency }: WordNode,
+  { headwords }: Lexicon,
+): boolean {
+  const plainLemma = removeAccents(lemma);
+  return (
+    frequency === 0 && plainLemma !== lemma && headwords.get(plainLemma)?.classes[0] === mainClass
   );
 }
 
-/** A vetted word is judged by its labels alone, any other also by the wording of its main sense. */
+function isObscure(word: WordNode, lexicon: Lexicon): boolean {
+  return (
+    isMarginal(word.mainSense) ||
+    CAPITALIZED.test(word.lemma) ||
+    isFormOfAnother(word, lexicon) ||
+    hasObsoleteAccent(word, lexicon)
+  );
+}
+
+/** Judges `word` by its main sense, more strictly if it is not vetted. */
 export function categorizeWord(word: WordNode, lexicon: Lexicon): WordCategory {
   const { lemma, headword, mainSense, isVetted } = word;
   if (
@@ -46,14 +75,14 @@ export function categorizeWord(word: WordNode, lexicon: Lexicon): WordCategory {
   ) {
     return "group";
   }
-  if (headword.isOffensive || (!isVetted && mayBeObscene(word, lexicon))) {
+  if (headword.isOffensive || mayBeObscene(word, lexicon)) {
     return "sensitive";
   }
   if (isInsult(mainSense)) {
     return "insult";
   }
-  const isObscure =
-    !isVetted && (isMarginal(mainSense) || CAPITALIZED.test(lemma) || isVariant(word, lexicon));
   const isGrammatical = !isContentWord(word) && word.mainClass !== "expressão";
-  return isObscure || isGrammatical || headword.isLowPriority ? "minor" : "neutral";
+  const isMinor =
+    isGrammatical || headword.isLowPriority || (!isVetted && isObscure(word, lexicon));
+  return isMinor ? "minor" : "neutral";
 }

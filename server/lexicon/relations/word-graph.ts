@@ -10,7 +10,7 @@ export type SenseNode = ParsedDefinition<WordNode> & {
   weight: number;
 };
 
-/** A link that a person or our own entry states, or the reverse of one. */
+/** A link that an own entry or a group cluster states, or the reverse of one. */
 export type VettedLink = {
   target: WordNode;
   kind: Relation["kind"];

@@ -3,6 +3,8 @@ import { parseWordList } from "../../portuguese/word-list";
 
 const MIN_STEM_LENGTH = 3;
 const MAX_ROOT_WORD_LENGTH = 5;
+/** This many first letters make a stem whatever follows them: genufletir and genuflexão. */
+const LONG_STEM_LENGTH = 6;
 
 /** Affixes are written without accents. */
 const PREFIXES = parseWordList(`
@@ -11,7 +13,7 @@ const PREFIXES = parseWordList(`
 `);
 const INNER_SUFFIXES = parseWordList(`
   abil ibil ac ach aci acion ad ag al alh am an anc ar arr at ativ az e ec ed eg ej eir el ent er
-  es esc et ez i ic icion id ific ig il in inh ion isc ist it iv iz ol on or os ot u ual ug ul ulh ur
+  es esc et ez i ic icion id ific ig il in inh ion isc ist it iv iz ol on or os ot u ual uc ud ug ul ulh ur
 `);
 const FINAL_SUFFIXES = parseWordList(`
   a e o ao ar er ir or al el il ez es um ia io ie eu im cao sao dao dor tor dade tude agem igem
@@ -54,9 +56,9 @@ const VERB_ALTERNATIONS: [ending: RegExp, replacement: string][] = [
 const NEGATIVE_PREFIX = /^(?:des|dis|i[mnr]?|anti-?)$/;
 
 function removePrefixes(word: string): string[] {
-  return PREFIXES.filter((prefix) => word.startsWith(prefix)).map((prefix) =>
-    word.slice(prefix.length).replace(/^([rs])\1/, "$1"),
-  );
+  return PREFIXES.filter(
+    (prefix) => word.startsWith(prefix) && word.length - prefix.length > MIN_STEM_LENGTH,
+  ).map((prefix) => word.slice(prefix.length).replace(/^([rs])\1/, "$1"));
 }
 
 function removeSuffixes(word: string): string[] {
@@ -91,7 +93,8 @@ export function listStems(lemma: string): string[] {
   const stems = [word, ...latinStems, ...removePrefixes(word)]
     .flatMap(removeSuffixes)
     .map(neutralizeStem);
-  return [...new Set(stems)];
+  const hasPrefix = PREFIXES.some((prefix) => prefix.length > 1 && word.startsWith(prefix));
+  return [...new Set(hasPrefix ? stems : [...stems, word.slice(0, LONG_STEM_LENGTH)])];
 }
 
 /** Tells whether one lemma is the other with a negative prefix: feliz and infeliz. */

@@ -101,7 +101,14 @@ describe("when neutral words have insulting senses", () => {
 
   beforeAll(() =>
     startServer({
+      verbete: {
+        everyday: createOwnEntry("recreio", "Pausa entre as aulas.", {
+          associated: ["porra", "rala e rola"],
+        }),
+      },
       wikcionario: [
+        createRecord("porra", "noun", ["palavrão de espanto"]),
+        createRecord("rala e rola", "noun", ["o ato sexual"]),
         createRecord("baleia", "noun", [
           "mamífero do mar",
           { glosses: ["balofo"], tags: ["pejorative"] },
@@ -151,6 +158,10 @@ describe("when neutral words have insulting senses", () => {
 
   test("offers no unvetted expression that contains the name of a group", async () => {
     expect(await getRelationKinds(server, "serviço")).toEqual({});
+  });
+
+  test("offers no obscenity from a neutral word even if our own entry lists it", async () => {
+    expect(await getRelationKinds(server, "recreio")).toEqual({});
   });
 
   test("still leads from an obscenity to its neutral synonym", async () => {
