@@ -2,9 +2,11 @@ import { screen, within } from "expo-router/testing-library";
 
 import { ApiError } from "../../server/http/api-error";
 import { NetworkError } from "../../services/api-errors";
-import { fillField, listRequestInputs, pressControl } from "../app/interactions";
+import { createEntry } from "../app/fixtures";
+import { fillField, listRequestInputs, pressControl, settleApp } from "../app/interactions";
 import { renderApp } from "../app/render-app";
 import { completeSignIn } from "../app/sign-in";
+import { expectHeading, renderWord } from "../app/word-screen";
 
 const DEFINITION_TEXT = "Tentar conquistar alguém com conversa.";
 
@@ -171,4 +173,23 @@ describe("leaving the form", () => {
 
     expect(view.getPathname()).toBe("/word/cantar");
   });
+});
+
+test.each(["/word/oi!", "/definition?wordId=oi!"])(
+  "%s states the rule for a new word in place of the form",
+  async (url) => {
+    await renderApp(url, { isSignedIn: true });
+    await settleApp();
+
+    expect(screen.getByText(/Para propor uma palavra nova/)).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: /Adicionar definição|Enviar/ })).toBeNull();
+  },
+);
+
+test("an existing word takes a definition whatever its characters", async () => {
+  await renderWord(createEntry("etc.", "E outras coisas."), { isSignedIn: true });
+
+  await pressControl("Adicionar definição");
+
+  expectHeading("Nova definição");
 });

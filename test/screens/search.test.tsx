@@ -213,3 +213,12 @@ describe("after viewing a word", () => {
     expect(queryResult("chuva")).toBeOnTheScreen();
   });
 });
+
+test("a query that cannot be a new word shows the rule in place of the add button", async () => {
+  await renderApp("/search");
+
+  await typeQuery("oi?");
+
+  expect(screen.getByText(/Para propor uma palavra nova/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Adicionar definição" })).toBeNull();
+});
