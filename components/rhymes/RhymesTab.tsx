@@ -78,6 +78,8 @@ export function RhymesTab({ wordId, header, tabBar, scrollViewRef, scrollProps }
       data={[...LEADING_ITEMS, ...words]}
       extraData={[tabBar, filter, query.data]}
       keyExtractor={(item) => (typeof item === "string" ? item : `word:${item.id}`)}
+      // The list sizes its container pool from this before the rhymes load, so it is the minimum.
+      estimatedItemSize={getTabBarHeight(fontScale)}
       getFixedItemSize={getItemHeight}
       renderItem={renderItem}
       stickyHeaderIndices={STICKY_INDICES}
