@@ -12,10 +12,12 @@ import { registerAccountRoutes } from "./accounts/routes";
 import type { Api, AppSettings, Clock, Mailer, ServerContext } from "./context";
 import { createDatabase } from "./database/connection";
 import { listenForNotifications } from "./database/notification-listener";
+import { createPreparedDatabase } from "./database/prepared-database";
 import { registerDefinitionRoutes } from "./definitions/routes";
 import { registerFavouriteRoutes } from "./favourites/routes";
 import { ApiError } from "./http/api-error";
 import { API_HEADERS } from "./http/api-headers";
+import { COMPRESSION_OPTIONS } from "./http/compression";
 import { handleError } from "./http/error-handler";
 import { registerOpenApi } from "./http/openapi";
 import { RequestLogController, serializeError, serializeRequest } from "./http/request-log";
@@ -32,8 +34,6 @@ export const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_UPLOAD_TIMEOUT_MS = 30_000;
 // A percent-encoded word id is several times longer than the id.
 const MAX_PATH_PARAMETER_LENGTH = 2000;
-// A smaller body, such as a list of suggestions, fits in a few packets as it is.
-const MIN_COMPRESSED_BYTES = 4096;
 const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 
 export type AppOptions = {
@@ -100,7 +100,7 @@ export async function buildApp({ logLevel, ...options }: AppOptions): Promise<Fa
   app.setNotFoundHandler(() => {
     throw new ApiError("not_found");
   });
-  await app.register(compress, { threshold: MIN_COMPRESSED_BYTES, globalDecompression: false });
+  await app.register(compress, COMPRESSION_OPTIONS);
 
   // Otherwise a connection that was busy at shutdown would stay open, idle, and delay the exit.
   app.addHook("preClose", async () => {
@@ -116,7 +116,12 @@ export async function buildApp({ logLevel, ...options }: AppOptions): Promise<Fa
   });
   app.addHook("onClose", stopListening);
 
-  const context = { ...options, database: createDatabase(options.pool), responseCache };
+  const context = {
+    ...options,
+    database: createDatabase(options.pool),
+    preparedDatabase: createPreparedDatabase(options.pool),
+    responseCache,
+  };
   void app.register((api: Api) => registerApi(api, context), { prefix: "/api" });
   return app;
 }

@@ -29,6 +29,8 @@ export type AppSettings = {
 /** The dependencies that each feature's routes receive. */
 export type ServerContext = {
   database: Database;
+  /** For frequent queries whose SQL text does not vary with the input. */
+  preparedDatabase: Database;
   pool: Pool;
   mailer: Mailer;
   clock: Clock;

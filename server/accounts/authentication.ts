@@ -34,7 +34,7 @@ export function requireUser(request: FastifyRequest): SessionUser {
 }
 
 /** Sets `request.user` and enforces each route's `access`, before the body is read. */
-export function registerAuthentication(api: Api, { database, clock }: ServerContext): void {
+export function registerAuthentication(api: Api, { preparedDatabase, clock }: ServerContext): void {
   api.decorateRequest("user", null);
   // preParsing runs after the rate limiter's onRequest hook, so a refused request costs no query.
   api.addHook("preParsing", async (request) => {
@@ -42,7 +42,7 @@ export function registerAuthentication(api: Api, { database, clock }: ServerCont
     if (access === "public" || (access === "optional" && !getBearerToken(request))) {
       return;
     }
-    const user = await findSessionUser(database, requireBearerToken(request), clock.now());
+    const user = await findSessionUser(preparedDatabase, requireBearerToken(request), clock.now());
     if (!user) {
       throw new ApiError("session_expired");
     }

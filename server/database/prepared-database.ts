@@ -1,9 +1,14 @@
 import { createHash } from "node:crypto";
 
 import { Kysely, PostgresDialect, type PostgresPoolClient } from "kysely";
+import memoize from "lodash/memoize";
 import type { Pool } from "pg";
 
 import type { Database, Tables } from "./connection";
+
+const getStatementName = memoize((text: string) =>
+  createHash("sha256").update(text).digest("base64url"),
+);
 
 /**
  * Returns a database on `pool` that sends every query as a named prepared statement. A connection
@@ -13,8 +18,7 @@ export function createPreparedDatabase(pool: Pool): Database {
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect();
     function query(text: string, values: unknown[]) {
-      const name = createHash("sha256").update(text).digest("base64url");
-      return client.query({ name, text, values });
+      return client.query({ name: getStatementName(text), text, values });
     }
     // The assertion omits the cursor overload, which Kysely calls only to stream results.
     return {

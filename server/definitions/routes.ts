@@ -1,7 +1,6 @@
 import { routes } from "../../contract/routes";
 import { requireUser } from "../accounts/authentication";
 import type { Api, ServerContext } from "../context";
-import { createPreparedDatabase } from "../database/prepared-database";
 import { flagDefinition } from "./flags";
 import { listContributions } from "./list-contributions";
 import { setVote } from "./votes";
@@ -36,17 +35,15 @@ export function registerDefinitionRoutes(api: Api, context: ServerContext): void
     },
   });
 
-  const voteContext = { ...context, database: createPreparedDatabase(context.pool) };
-
   api.route({
     ...routes.putVote,
-    handler: (request) => setVote(voteContext, requireUser(request).id, request.body),
+    handler: (request) => setVote(context, requireUser(request).id, request.body),
   });
 
   api.route({
     ...routes.deleteVote,
     handler: (request) =>
-      setVote(voteContext, requireUser(request).id, { ...request.query, value: null }),
+      setVote(context, requireUser(request).id, { ...request.query, value: null }),
   });
 
   api.route({

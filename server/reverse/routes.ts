@@ -1,12 +1,12 @@
 import { routes } from "../../contract/routes";
 import { normalizeText } from "../../contract/text";
 import type { Api, ServerContext } from "../context";
-import { createPreparedDatabase } from "../database/prepared-database";
 import { searchByMeaning } from "./search-by-meaning";
 
-export function registerReverseRoutes(api: Api, { pool, responseCache }: ServerContext): void {
-  const database = createPreparedDatabase(pool);
-
+export function registerReverseRoutes(
+  api: Api,
+  { preparedDatabase, responseCache }: ServerContext,
+): void {
   api.route({
     ...routes.searchByMeaning,
     handler: (request, reply) => {
@@ -14,7 +14,7 @@ export function registerReverseRoutes(api: Api, { pool, responseCache }: ServerC
       const description = normalizeText(q);
       const cacheKey = ["reverse", filters.class, filters.initial, description].join(":");
       return responseCache.send(reply, cacheKey, () =>
-        searchByMeaning(database, description, filters),
+        searchByMeaning(preparedDatabase, description, filters),
       );
     },
   });

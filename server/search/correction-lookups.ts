@@ -15,7 +15,8 @@ const LOG_WEIGHT_PER_EDIT = sql.lit(3);
 
 function hasNeighborKey({ key }: SearchQuery): RawBuilder<boolean> {
   const neighborKeys = key.length <= MAX_NEIGHBOR_KEY_LENGTH ? listNeighborKeys(key) : [];
-  return isOneOf("search_key", neighborKeys);
+  // pg would escape each of the hundreds of keys of an array. A search key has no space.
+  return sql`search_key = any((select string_to_array(${neighborKeys.join(" ")}, ' '))::text[])`;
 }
 
 function buildCommonWordLookup(condition: RawBuilder<boolean>): Lookup {

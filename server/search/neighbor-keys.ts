@@ -17,11 +17,14 @@ function replaceRange(text: string, start: number, length: number, replacement: 
 }
 
 function listLetterEdits(key: string, index: number): string[] {
+  const head = key.slice(0, index);
+  const tail = key.slice(index);
+  const tailAfterLetter = tail.slice(1);
   return [
-    replaceRange(key, index, 1, ""),
+    head + tailAfterLetter,
     replaceRange(key, index, 2, key.charAt(index + 1) + key.charAt(index)),
-    ...LETTERS.map((letter) => replaceRange(key, index, 0, letter)),
-    ...LETTERS.map((letter) => replaceRange(key, index, 1, letter)),
+    ...LETTERS.map((letter) => head + letter + tail),
+    ...LETTERS.map((letter) => head + letter + tailAfterLetter),
   ];
 }
 
@@ -43,15 +46,13 @@ function listRShifts(key: string, index: number): string[] {
   );
 }
 
-/** Lists the search keys that one typing or phonetic error would turn into `key`. */
+/** Lists the search keys that one typing or phonetic error would turn into `key`. Some repeat. */
 export function listNeighborKeys(key: string): string[] {
-  const neighborKeys = new Set(
-    range(key.length + 1).flatMap((index) => [
+  return range(key.length + 1)
+    .flatMap((index) => [
       ...listLetterEdits(key, index),
       ...listSoundEdits(key, index),
       ...listRShifts(key, index),
-    ]),
-  );
-  neighborKeys.delete(key);
-  return [...neighborKeys];
+    ])
+    .filter((neighborKey) => neighborKey !== key);
 }

@@ -1,18 +1,18 @@
 import { routes } from "../../contract/routes";
 import type { Api, ServerContext } from "../context";
-import { createPreparedDatabase } from "../database/prepared-database";
 import { getQuerySpelling } from "./search-query";
 import { suggestWords } from "./suggest-words";
 
-export function registerSearchRoutes(api: Api, { pool, responseCache }: ServerContext): void {
-  const database = createPreparedDatabase(pool);
-
+export function registerSearchRoutes(
+  api: Api,
+  { preparedDatabase, responseCache }: ServerContext,
+): void {
   api.route({
     ...routes.suggestWords,
     handler: (request, reply) => {
       const spelling = getQuerySpelling(request.query.q);
       return responseCache.send(reply, `suggest:${spelling}`, async () => ({
-        words: await suggestWords(database, spelling),
+        words: await suggestWords(preparedDatabase, spelling),
       }));
     },
   });

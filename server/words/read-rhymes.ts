@@ -3,6 +3,7 @@ import type { z } from "zod";
 
 import { MAX_RHYMES } from "../../contract/limits";
 import type { RhymeResult, rhymeQuerySchema } from "../../contract/words";
+import type { ServerContext } from "../context";
 import type { Database } from "../database/connection";
 import { AMBIGUOUS_VOWEL } from "../portuguese/rhyme";
 import { findReadings, type WordReading } from "./find-readings";
@@ -22,38 +23,36 @@ function selectRhymes(database: Database, reading: WordReading) {
 }
 
 /** Probes the index once per count, which costs the same for -ar as for a rare ending. */
-async function listSyllableCounts(
-  database: Database,
-  rhymes: ReturnType<typeof selectRhymes>,
-): Promise<number[]> {
-  const firstRhyme = rhymes
+async function listSyllableCounts(database: Database, reading: WordReading): Promise<number[]> {
+  const firstRhyme = selectRhymes(database, reading)
     .select("syllable_count")
     .where(sql<boolean>`syllable_count = series.value`)
     .orderBy("rhymes.frequency", "desc")
-    .limit(1);
+    .limit(sql.lit(1));
   const { rows } = await sql<{ syllable_count: number }>`
-    select syllable_count from generate_series(1, ${MAX_SYLLABLE_COUNT}) as series (value)
+    select syllable_count from generate_series(1, ${sql.lit(MAX_SYLLABLE_COUNT)}) as series (value)
     cross join lateral ${firstRhyme} as rhyme order by syllable_count
   `.execute(database);
   return rows.map((row) => row.syllable_count);
 }
 
 export async function readRhymes(
-  database: Database,
+  { database, preparedDatabase }: ServerContext,
   text: string,
   query: RhymeQuery,
 ): Promise<RhymeResult> {
-  const readings = await findReadings(database, text);
+  const readings = await findReadings(preparedDatabase, text);
   const reading = readings.find(({ vowel }) => vowel === query.vowel) ?? readings[0];
   if (!reading) {
     return { ending: null, readings: [], syllableCounts: [], words: [] };
   }
+  // Not prepared: a generic plan suits a typical ending, and would sort all 7,000 words in -ar.
   const rhymes = selectRhymes(database, reading);
   const filteredRhymes = query.syllableCount
     ? rhymes.where("syllable_count", "=", query.syllableCount)
     : rhymes;
   const [syllableCounts, words] = await Promise.all([
-    listSyllableCounts(database, rhymes),
+    listSyllableCounts(preparedDatabase, reading),
     filteredRhymes
       .select([...WORD_SUMMARY_COLUMNS, "ending", "syllable_count as syllableCount"])
       .orderBy("rhymes.frequency", "desc")

@@ -14,8 +14,8 @@ export const DICTIONARY_CHANNEL = "dictionary_changed";
 export async function notifyDictionaryChanged(transaction: Database): Promise<void> {
   // A listening session gets its own notification before COMMIT returns, so the writing process
   // clears its cache before it responds.
-  await sql`listen ${sql.id(DICTIONARY_CHANNEL)}`.execute(transaction);
-  await sql`notify ${sql.id(DICTIONARY_CHANNEL)}`.execute(transaction);
+  const channel = sql.id(DICTIONARY_CHANNEL);
+  await sql`do $$ begin listen ${channel}; notify ${channel}; end $$`.execute(transaction);
 }
 
 type WordChange = { wordIds: string[]; kind: WordChangeKind; now: Date };

@@ -2,7 +2,6 @@ import { SEARCH_LENGTH } from "../../contract/limits";
 import { routes } from "../../contract/routes";
 import type { Api, ServerContext } from "../context";
 import type { Database } from "../database/connection";
-import { createPreparedDatabase } from "../database/prepared-database";
 import { listOwnProposals } from "../definitions/select-definitions";
 import { createErrorBody } from "../http/api-error";
 import { getRequestLanguage } from "../http/language";
@@ -23,11 +22,8 @@ async function readAlternatives(database: Database, text: string, viewerId: stri
   return { external, suggestions: nearWords, pendingDefinitions };
 }
 
-export function registerWordRoutes(
-  api: Api,
-  { database, pool, responseCache }: ServerContext,
-): void {
-  const preparedDatabase = createPreparedDatabase(pool);
+export function registerWordRoutes(api: Api, context: ServerContext): void {
+  const { preparedDatabase, responseCache } = context;
 
   // Entries are not cached, because a vote changes a score without clearing the cache.
   api.route({
@@ -52,12 +48,11 @@ export function registerWordRoutes(
     }),
   });
 
-  // Not prepared: a generic plan suits a typical ending, and would sort all 7,000 words in -ar.
   api.route({
     ...routes.getRhymes,
     handler: ({ params, query }, reply) =>
       responseCache.send(reply, `rhymes:${query.vowel}:${query.syllableCount}:${params.id}`, () =>
-        readRhymes(database, params.id, query),
+        readRhymes(context, params.id, query),
       ),
   });
 }
