@@ -1,23 +1,17 @@
 import { sql, type SqlBool } from "kysely";
 
 import type { Database } from "../database/connection";
-import { parseWordList } from "../portuguese/word-list";
+import { EXPLICIT_TERM } from "../portuguese/obscenities";
 import { DEFINITION_ORDER } from "../words/definition-order";
 
 const ACCENTED_LETTERS = "áàâãéêíóôõúç";
-
-/** The gloss of an unlabelled obscenity usually explains it with one of these stems. */
-const EXPLICIT_STEMS = parseWordList(`
-  ânus cópula defeca ejacul erótic excremento fezes genita masturb meretri nádega orgasm pênis
-  pornô pornogr prostitu sexo sexua testícul vagina vulva
-`);
 
 // In the "C" collation, lower() converts only ASCII letters.
 const LOWERCASE_TEXT = sql`translate(
   lower(words.id || ' ' || words.gloss), ${ACCENTED_LETTERS.toUpperCase()}, ${ACCENTED_LETTERS}
 )`;
 
-const CONTAINS_EXPLICIT_STEM = sql`${LOWERCASE_TEXT} ~ ${EXPLICIT_STEMS.join("|")}`;
+const CONTAINS_EXPLICIT_STEM = sql`${LOWERCASE_TEXT} ~ ${EXPLICIT_TERM.source}`;
 
 // Trimming the final 's' matches regular plurals.
 const CONTAINS_OFFENSIVE_WORD = sql`exists (

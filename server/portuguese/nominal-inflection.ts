@@ -1,4 +1,5 @@
 import type { WordClass } from "../../contract/grammar";
+import { removeAccents } from "../../contract/text";
 import {
   FEMININE_RULES,
   INVARIABLE_ADJECTIVE,
@@ -22,6 +23,8 @@ import {
 
 /** Excludes proper names, abbreviations and affixes. */
 const COMMON_WORDS = /^[\p{Ll}']+(?:[ -][\p{Ll}']+)*$/u;
+/** Its plural needs no accent: hífen, hifens. */
+const PAROXYTONE_IN_EN = /[áéíóúâêô](?:qu|[^aeiou]+)en$/;
 
 function applyFirstRule(word: string, rules: [RegExp, string][]): string | null {
   const rule = rules.find(([suffix]) => suffix.test(word));
@@ -35,6 +38,9 @@ function pluralizeWord(word: string): string[] {
   }
   if (isUnadaptedLoanword(word)) {
     return /[hsxyz]$|man$/.test(word) ? [] : [`${word}s`];
+  }
+  if (PAROXYTONE_IN_EN.test(word)) {
+    return [`${removeAccents(word)}s`];
   }
   // The base of a -zinho diminutive inflects too: pãezinhos.
   const [, base, suffix] = /^(.+ão)(zinh[oa])$/.exec(word) ?? [];

@@ -8,9 +8,8 @@ export const IRREGULAR_PLURALS = parseWordMap(`
   guarda-florestal:guardas-florestais guarda-marinha:guardas-marinhas,guardas-marinha
   guarda-mor:guardas-mores guarda-noturno:guardas-noturnos louva-a-deus:louva-a-deus
   pai-nosso:pai-nossos,pais-nossos pingue-pongue:pingue-pongues tique-taque:tique-taques
-  azul-marinho:azul-marinho azul-celeste:azul-celeste cor-de-rosa:cor-de-rosa abdômen:abdomens
-  éden:edens glúten:glutens hífen:hifens hímen:himens líquen:liquens pólen:polens sêmen:semens
-  gérmen:germens pôr:pores campus:campi corpus:corpora fax:faxes,fax rés:rés alto-mar:altos-mares
+  azul-marinho:azul-marinho azul-celeste:azul-celeste cor-de-rosa:cor-de-rosa
+  pôr:pores campus:campi corpus:corpora fax:faxes,fax rés:rés alto-mar:altos-mares
   alto-relevo:altos-relevos ano-luz:anos-luz dia-a-dia:dia-a-dia pau-brasil:paus-brasil,paus-brasis
   social-democrata:social-democratas joão-ninguém:joões-ninguém
 `);

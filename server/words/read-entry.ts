@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 import { jsonArrayFrom, jsonBuildObject } from "kysely/helpers/postgres";
 
+import type { Suggestion } from "../../contract/search";
 import { getSearchKey } from "../../contract/text";
 import type { WordEntry } from "../../contract/words";
 import type { Database } from "../database/connection";
@@ -84,6 +85,22 @@ async function readEntryById(
   };
 }
 
+/** Tells whether the verb form that `match` found is also an external word, as the noun encarte is. */
+async function hasExternalHomograph(
+  database: Database,
+  { formNote }: Suggestion,
+): Promise<boolean> {
+  if (formNote?.analyses[0]?.reason !== "conjugation") {
+    return false;
+  }
+  const externalWord = await database
+    .selectFrom("external_words")
+    .select("id")
+    .where("id", "=", formNote.form)
+    .executeTakeFirst();
+  return externalWord !== undefined;
+}
+
 /** Reads the entry that `text` leads to, as `viewerId` sees it; null is a signed-out reader. */
 export async function readEntry(
   database: Database,
@@ -96,6 +113,9 @@ export async function readEntry(
   const [bestMatch, ...otherMatches] = resolution?.matches ?? [];
   if (!resolution || !bestMatch) {
     return resolution?.word;
+  }
+  if (await hasExternalHomograph(database, bestMatch)) {
+    return undefined;
   }
   const formOf = otherMatches.flatMap(({ formNote, ...word }) =>
     formNote ? [{ ...word, formNote }] : [],

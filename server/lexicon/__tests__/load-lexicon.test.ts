@@ -34,6 +34,7 @@ beforeAll(async () => {
       createRecord("casa", "noun", ["lugar onde se mora"]),
       createRecord("casar", "verb", ["unir em matrimônio"]),
       createRecord("sabe", "adj", ["saboroso"]),
+      createRecord("saboroso", "adj", ["de gosto bom"]),
       createRecord("saber", "verb", ["ter conhecimento"]),
       createRecord("parir", "verb", ["dar à luz"]),
       createRecord("tom", "noun", ["altura de um som"]),
@@ -54,6 +55,8 @@ beforeAll(async () => {
       createRecord("merda", "noun", ["excremento"]),
     ],
     morphobr: ["milho\tmilho+N+M+SG", "milha\tmilho+N+F+SG"],
+    // The triple keeps "sabe" from being removed as a marginal homograph.
+    ptlkb: ["sabe SINONIMO_ADJ_DE saboroso\t4"],
     negativas: ["burro"],
     frequency: [
       "casa 9000",

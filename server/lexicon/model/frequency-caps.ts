@@ -11,7 +11,7 @@ type Corpus = {
 };
 
 /** These classes occur without a determiner, so sentences cannot tell them from a verb form. */
-const FUNCTION_CLASSES = new Set<WordClass>([
+export const FUNCTION_CLASSES = new Set<WordClass>([
   "advérbio",
   "pronome",
   "preposição",

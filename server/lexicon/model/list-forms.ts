@@ -47,6 +47,17 @@ function analyzeAttestedForm(lemma: string, { form, reason }: AttestedForm): Ana
     : [{ form, analysis: getAnalysis(reason) }];
 }
 
+/**
+ * Tells whether `ruleForms` already have the inflection of `attestedForm`. A source's alternative
+ * to the rules is usually a typo (cãos, infieis), except for a compound, which may have two plurals.
+ */
+function isCoveredByRules({ form, reason }: AttestedForm, ruleForms: AnalyzedForm[]): boolean {
+  const ruleReason = reason === "feminine-plural" ? "plural" : reason;
+  return (
+    !form.includes("-") && ruleForms.some(({ analysis }) => analysis === getAnalysis(ruleReason))
+  );
+}
+
 /** Lists the forms of `headword` from our rules and from its rows in Wikcionário and MorphoBr. */
 export function listForms(
   headword: Headword,
@@ -59,6 +70,7 @@ export function listForms(
   );
   const attestedForms = [...sources.wikcionario, ...listMorphobrForms(headword, sources.morphobr)]
     .filter(({ form }) => form.toLowerCase() !== lemma.toLowerCase())
+    .filter((attestedForm) => !isCoveredByRules(attestedForm, ruleForms))
     // A headword is rarely a degree or a spelling of another word: balão is not a big bala.
     .filter(
       ({ form, reason }) =>

@@ -1,6 +1,7 @@
 import uniq from "lodash/uniq";
 
 import type { Database } from "../../database/connection";
+import type { Triple } from "../readers/read-ptlkb";
 import { loadSourceRows } from "../sources/source-rows";
 import { chooseSpellings } from "./choose-spellings";
 import { createClassWeigher } from "./class-evidence";
@@ -10,9 +11,10 @@ import { groupToMap } from "./group-to-map";
 import { createLemmatizer } from "./lemmatizer";
 import type { Headword, Lexicon } from "./lexicon";
 import { findNounGender, listForms } from "./list-forms";
-import { mergeHeadwords } from "./merge-headwords";
+import { removeMarginalHomographs } from "./marginal-homographs";
+import { clearDanglingReferences, mergeHeadwords } from "./merge-headwords";
 import { orderSenses } from "./order-senses";
-import { computeTokenFrequencies } from "./token-frequencies";
+import { computeTokenFrequencies, countTokenUses } from "./token-frequencies";
 import { isLowPriorityWord, isOffensiveWord } from "./word-flags";
 
 async function loadHeadwords(
@@ -52,13 +54,19 @@ async function loadHeadwords(
 export async function loadLexicon(database: Database): Promise<Lexicon> {
   const tokenFrequencies = computeTokenFrequencies(await loadSourceRows(database, "frequency"));
   const headwords = await loadHeadwords(database, tokenFrequencies);
-  const headwordList = [...headwords.values()];
   const sentences = await loadSourceRows(database, "tatoeba");
-  const triples = await loadSourceRows(
-    database,
-    "ptlkb",
-    ([subject, , object]) => headwords.has(subject) && headwords.has(object),
-  );
+  const linksHeadwords = ([subject, , object]: Triple) =>
+    headwords.has(subject) && headwords.has(object);
+  const sourceTriples = await loadSourceRows(database, "ptlkb", linksHeadwords);
+  removeMarginalHomographs(headwords, {
+    triples: sourceTriples,
+    tokenUses: countTokenUses(sentences),
+    tokenFrequencies,
+  });
+  clearDanglingReferences(headwords);
+
+  const headwordList = [...headwords.values()];
+  const triples = sourceTriples.filter(linksHeadwords);
   const offensiveHints = new Set([
     ...(await loadSourceRows(database, "languagetool")),
     ...(await loadSourceRows(database, "negativas")),

@@ -86,6 +86,17 @@ function removeSelfReferences(entry: WikcionarioEntry): WikcionarioEntry[] {
   return senses.length > 0 ? [{ ...entry, senses }] : [];
 }
 
+/** Sets to null every `reference` that is not in `headwords`. */
+export function clearDanglingReferences(headwords: Map<string, Headword>): void {
+  for (const { senses } of headwords.values()) {
+    for (const sense of senses) {
+      if (sense.reference !== null && !headwords.has(sense.reference)) {
+        sense.reference = null;
+      }
+    }
+  }
+}
+
 /** Merges the entries of both sources by lemma. Senses are not yet ordered and have no ids. */
 export function mergeHeadwords(
   ownEntries: OwnEntry[],
@@ -100,13 +111,6 @@ export function mergeHeadwords(
   for (const lemma of new Set([...ownEntryByLemma.keys(), ...entriesByLemma.keys()])) {
     const ownEntry = ownEntryByLemma.get(lemma) ?? null;
     headwords.set(lemma, createHeadword(lemma, ownEntry, entriesByLemma.get(lemma) ?? []));
-  }
-  for (const { senses } of headwords.values()) {
-    for (const sense of senses) {
-      if (sense.reference !== null && !headwords.has(sense.reference)) {
-        sense.reference = null;
-      }
-    }
   }
   return headwords;
 }

@@ -14,6 +14,13 @@ export type ClassEvidence = Partial<Record<WordClass, number>>;
 
 /** Senses are listed by tier, then by class, then in the source's order. */
 const TIERS = { plain: 0, marked: 1, marginal: 2, duplicate: 3 };
+/** The order of a proper name's senses within a tier. */
+const NAME_RANKS = { main: 0, minor: 1, surname: 2 };
+
+const MAJOR_PLACE =
+  /^((\S+ )?(país|continente)|(\S+ ){0,2}capital|estado|cidade(?! (brasileira|portuguesa|do estado)))[ ,]/i;
+const GIVEN_NAME_OR_TOWN = /^(prenome|município|freguesia)(?!.*capital)/i;
+const SURNAME = /^(sobrenome|nome de família)/i;
 
 const MARGINAL_LABELS = new Set<Label>(["dated", "rare", "offensive"]);
 const MARKED_LABELS = new Set<Label>([
@@ -46,6 +53,18 @@ function getTier({ labels, restriction }: Sense): number {
     return TIERS.marginal;
   }
   return labels.some((label) => MARKED_LABELS.has(label)) ? TIERS.marked : TIERS.plain;
+}
+
+function getNameRank(sense: Sense, senses: Sense[]): number {
+  if (sense.class !== "nome próprio") {
+    return NAME_RANKS.main;
+  }
+  if (SURNAME.test(sense.text)) {
+    return NAME_RANKS.surname;
+  }
+  const isMinor =
+    GIVEN_NAME_OR_TOWN.test(sense.text) && senses.some(({ text }) => MAJOR_PLACE.test(text));
+  return isMinor ? NAME_RANKS.minor : NAME_RANKS.main;
 }
 
 function scoreClass(wordClass: WordClass, senses: Sense[], evidence: ClassEvidence): number {
@@ -81,6 +100,7 @@ export function orderSenses(senses: Sense[], evidence: ClassEvidence): Sense[] {
     (sense) =>
       ownSenses.some((ownSense) => isDuplicate(sense, ownSense)) ? TIERS.duplicate : getTier(sense),
     (sense) => classOrder.indexOf(sense.class),
+    (sense) => getNameRank(sense, otherSenses),
   ]);
   return [...ownSenses, ...orderedSenses];
 }

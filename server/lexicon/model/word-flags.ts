@@ -1,17 +1,7 @@
 import type { Label } from "../../../contract/labels";
-import { parseWordList } from "../../portuguese/word-list";
-import type { Headword } from "./lexicon";
+import { EXPLICIT_TERM, OFFENSIVE_WORD } from "../../portuguese/obscenities";
+import type { Headword, Sense } from "./lexicon";
 
-/** Obscenities and slurs whose main sense the sources may leave unlabelled. */
-const OFFENSIVE_WORDS = new Set(
-  parseWordList(`
-    baianada baitola bicha bichice bichona boceta boiola boquete bosta bronha buceta cagado cagão
-    cagar carai caralho chavasca colhão cu culhão cuzão debiloide foda fodão foder fodido fuder
-    macumbeiro merda mocreia mongoloide paneleiro piroca porra pretalhada prexeca punheta
-    punheteiro puta putada putaria puteiro puto quenga rameira retardado sapatão sapatona siririca
-    traveco tribufu veadagem viadagem viado xavasca xereca xexeca xota xoxota
-  `),
-);
 /** A slang or pejorative word for one of these groups is a slur. */
 const IDENTITY_TERM =
   /homossex|lésbica|travesti|[ae]feminad|(pessoa|indivíduo|homem|mulher) negr|judeu|cigano|nordestino/i;
@@ -32,7 +22,23 @@ export function containsOffensiveWord(text: string): boolean {
   return text
     .toLowerCase()
     .split(/\P{L}+/u)
-    .some((word) => OFFENSIVE_WORDS.has(word));
+    .some((word) => OFFENSIVE_WORD.test(word));
+}
+
+function hasLabel(sense: Sense, ...labels: Label[]): boolean {
+  return labels.some((label) => sense.labels.includes(label));
+}
+
+/** Tells whether the text of an imported `sense` shows an offensiveness that its labels omit. */
+function hasOffensiveText(sense: Sense): boolean {
+  const isParaphrase =
+    sense.reference !== null || sense.class === "abreviatura" || sense.class === "expressão";
+  return (
+    (isParaphrase && containsOffensiveWord(sense.text)) ||
+    (hasLabel(sense, "pejorative", "slang") && IDENTITY_TERM.test(sense.text)) ||
+    (hasLabel(sense, "pejorative", "slang", "informal") &&
+      EXPLICIT_TERM.test(sense.text.toLowerCase()))
+  );
 }
 
 /** Decides by the main sense. The sources' lists, `hints`, only confirm a pejorative one. */
@@ -40,15 +46,12 @@ export function isOffensiveWord(
   { lemma, senses: [mainSense] }: Headword,
   hints: Set<string>,
 ): boolean {
-  const hasLabel = (...labels: Label[]) =>
-    labels.some((label) => mainSense?.labels.includes(label));
   return (
-    hasLabel("offensive", "vulgar") ||
-    (hasLabel("pejorative") && hints.has(lemma)) ||
-    (hasLabel("pejorative", "slang") &&
-      mainSense?.source === "wikcionario" &&
-      IDENTITY_TERM.test(mainSense.text)) ||
-    containsOffensiveWord(lemma)
+    mainSense !== undefined &&
+    (containsOffensiveWord(lemma) ||
+      hasLabel(mainSense, "offensive", "vulgar") ||
+      (hasLabel(mainSense, "pejorative") && hints.has(lemma)) ||
+      (mainSense.source === "wikcionario" && hasOffensiveText(mainSense)))
   );
 }
 

@@ -8,6 +8,7 @@ import type { z } from "zod";
 import { cleanLemma } from "../../../contract/text";
 import { COLLECTIONS, entryFileSchema, type Collection, type OwnEntry } from "./entry-schema";
 
+type EntryFile = { collection: Collection; filePath: string };
 type ParsedFile = { entries: OwnEntry[]; errors: string[] };
 
 function getKeyText(key: ParsedNode): string {
@@ -64,27 +65,35 @@ function parseEntryFile(content: Buffer, collection: Collection): ParsedFile {
   return { entries, errors: [] };
 }
 
+/** Lists the files of every collection, except hidden ones. Paths are relative to `entriesDirectory`. */
+export async function listEntryFiles(entriesDirectory: string): Promise<EntryFile[]> {
+  const files: EntryFile[] = [];
+  for (const collection of COLLECTIONS) {
+    const fileNames = await readdir(path.join(entriesDirectory, collection));
+    for (const fileName of fileNames.filter((name) => !name.startsWith(".")).toSorted()) {
+      files.push({ collection, filePath: path.join(collection, fileName) });
+    }
+  }
+  return files;
+}
+
 /** Reads every collection under `entriesDirectory`. Throws one error that lists each invalid entry. */
 export async function readOwnEntries(entriesDirectory: string): Promise<OwnEntry[]> {
   const entries: OwnEntry[] = [];
   const errors: string[] = [];
   const filePathByLemma = new Map<string, string>();
 
-  for (const collection of COLLECTIONS) {
-    const fileNames = await readdir(path.join(entriesDirectory, collection));
-    for (const fileName of fileNames.filter((name) => !name.startsWith(".")).toSorted()) {
-      const filePath = path.join(collection, fileName);
-      const content = await readFile(path.join(entriesDirectory, filePath));
-      const parsed = parseEntryFile(content, collection);
-      errors.push(...parsed.errors.map((message) => `${filePath}: ${message}`));
-      for (const entry of parsed.entries) {
-        const previousFilePath = filePathByLemma.get(entry.lemma);
-        if (previousFilePath) {
-          errors.push(`${filePath}: ${entry.lemma}: Duplicate of the entry in ${previousFilePath}`);
-        }
-        filePathByLemma.set(entry.lemma, filePath);
-        entries.push(entry);
+  for (const { collection, filePath } of await listEntryFiles(entriesDirectory)) {
+    const content = await readFile(path.join(entriesDirectory, filePath));
+    const parsed = parseEntryFile(content, collection);
+    errors.push(...parsed.errors.map((message) => `${filePath}: ${message}`));
+    for (const entry of parsed.entries) {
+      const previousFilePath = filePathByLemma.get(entry.lemma);
+      if (previousFilePath) {
+        errors.push(`${filePath}: ${entry.lemma}: Duplicate of the entry in ${previousFilePath}`);
       }
+      filePathByLemma.set(entry.lemma, filePath);
+      entries.push(entry);
     }
   }
 

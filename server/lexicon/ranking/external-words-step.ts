@@ -14,6 +14,9 @@ import { stageTable } from "../storage/stage-table";
 import type { RankingStep } from "./ranking-step";
 import { roundFrequency } from "./round-frequency";
 
+/** Per million words. Below it, a form of the verb is likelier to be meant as a noun. */
+const MAX_RARE_VERB_FREQUENCY = 1;
+
 /** Two spellings of 1913 may be one today, which leaves a sense pointing to its own word. */
 function isSelfReference(lemma: string, { text }: HistoricalSense): boolean {
   return text.split(/[.,]/)[0] === `O mesmo que ${lemma}`;
@@ -38,11 +41,37 @@ function createRow(lemma: string, allSenses: HistoricalSense[], { tokenFrequenci
   };
 }
 
+/** Tells whether every reading of `token` is a form of a rare verb, and it has at least one. */
+function isRareVerbForm(token: string, { headwords, lemmatize }: Lexicon): boolean {
+  const lemmas = lemmatize(token).flatMap(({ lemma }) => headwords.get(lemma) ?? []);
+  return (
+    lemmas.length > 0 &&
+    lemmas.every(
+      ({ forms, frequency }) =>
+        frequency < MAX_RARE_VERB_FREQUENCY &&
+        forms.some(({ form, analyses }) => form === token && analyses[0]?.verbCell?.person),
+    )
+  );
+}
+
+/** Loads the nouns of MorphoBr that the dictionary has only as a form of a rare verb: encarte. */
+async function loadNounHomographs(lexicon: Lexicon, database: Database): Promise<Set<string>> {
+  const rows = await loadSourceRows(
+    database,
+    "morphobr",
+    ([form, , wordClass, , reason]) =>
+      wordClass === "substantivo" && reason === null && isRareVerbForm(form, lexicon),
+  );
+  return new Set(rows.map(([form]) => form));
+}
+
 async function loadExternalWordRows(lexicon: Lexicon, database: Database) {
   const modernize = await createModernizer(lexicon, database);
   const headwordKeys = new Set(Array.from(lexicon.headwords.keys(), getSearchKey));
+  const nounHomographs = await loadNounHomographs(lexicon, database);
   const isExternal = (lemma: string) =>
-    !headwordKeys.has(getSearchKey(lemma)) && lexicon.lemmatize(lemma).length === 0;
+    !headwordKeys.has(getSearchKey(lemma)) &&
+    (lexicon.lemmatize(lemma).length === 0 || nounHomographs.has(lemma));
   const entries = await loadSourceRows(
     database,
     "dicionarioAberto",
@@ -61,7 +90,7 @@ async function loadExternalWordRows(lexicon: Lexicon, database: Database) {
 
 export const externalWordsStep: RankingStep = {
   name: "external words",
-  version: 2,
+  version: 3,
   stageTables: async (lexicon, connection) => [
     await stageTable(connection, {
       table: "external_words",

@@ -12,7 +12,7 @@ import { RANKING_STEPS } from "./steps";
 import { insertNewEntries, updateExistingEntries } from "./write-entries";
 
 /** Increase it when the model changes, so that the next import ranks again. */
-const MODEL_VERSION = 3;
+const MODEL_VERSION = 4;
 const RANKING_VERSION_NAME = "ranking";
 
 export type RankingOptions = { now: Date; isForced?: boolean; log: (message: string) => void };

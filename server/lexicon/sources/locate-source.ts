@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
-import { readdir } from "node:fs/promises";
 import path from "node:path";
 
+import { listEntryFiles } from "../own-entries/read-entries";
 import { downloadIfMissing } from "./download-file";
 import { READERS, SOURCE_FILES, type SourceName } from "./manifest";
 
@@ -31,11 +31,8 @@ async function computeFingerprint(name: SourceName, filePaths: string[]): Promis
 }
 
 async function locateOwnEntries(entriesDirectory: string): Promise<SourceInput> {
-  const fileNames = await readdir(entriesDirectory, { recursive: true });
-  const filePaths = fileNames
-    .filter((fileName) => fileName.endsWith(".yaml"))
-    .map((fileName) => path.join(entriesDirectory, fileName))
-    .toSorted();
+  const files = await listEntryFiles(entriesDirectory);
+  const filePaths = files.map(({ filePath }) => path.join(entriesDirectory, filePath));
   return {
     inputPaths: [entriesDirectory],
     fingerprint: await computeFingerprint("verbete", filePaths),

@@ -16,6 +16,7 @@ describe("pluralize", () => {
     ["mês", ["meses"]],
     ["lápis", ["lápis"]],
     ["hífen", ["hifens"]],
+    ["ligâmen", ["ligamens"]],
     ["pãozinho", ["pãezinhos"]],
     ["guarda-chuva", ["guarda-chuvas"]],
     ["couve-flor", ["couves-flores"]],

@@ -38,6 +38,7 @@ beforeAll(async () => {
       createRecord("ator", "noun", ["artista que representa"], MASCULINE),
       createRecord("atriz", "noun", ["feminino de ator"]),
       createRecord("impresso", "noun", ["folheto"]),
+      createRecord("encartar", "verb", ["pôr entre as folhas"]),
       createRecord("lindo", "adj", ["muito bonito"]),
       createRecord("crush", "noun", ["paixão"]),
       createRecord("e/ou", "conj", ["um, outro ou ambos"]),
@@ -47,7 +48,9 @@ beforeAll(async () => {
     ],
     frequency: ["ser 900", "ir 500", "fomos 20"],
     tatoeba: createSentenceLines(["As casas da rua são todas azuis."]),
+    morphobr: ["encarte\tencarte+N+M+SG"],
     dicionarioAberto: [
+      createHistoricalEntry("Encarte", "m.", "Folha solta dentro de um jornal."),
       createHistoricalEntry(
         "Phosphorejar",
         "v. i.",
@@ -104,6 +107,10 @@ describe("resolution", () => {
     ["agüentar", "aguentar"],
   ])("the old spelling %s opens %s", async (text, id) => {
     expect((await readEntry(text)).id).toBe(id);
+  });
+
+  test("an external noun is not hidden by the form of a rare verb", async () => {
+    expect((await readEntry("encarte")).external).toMatchObject([{ lemma: "encarte" }]);
   });
 
   test("a form of two verbs opens the more frequent one and lists the other", async () => {

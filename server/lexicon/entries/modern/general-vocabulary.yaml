@@ -464,3 +464,45 @@ gurizada:
   family: [guri, guria]
   broader: [grupo]
   associated: [piá, brincadeira, recreio, algazarra]
+envio:
+  senses:
+    remessa:
+      class: s.m.
+      text: Ação de fazer uma mensagem ou uma encomenda seguir para o seu destino.
+      example: A loja não cobra nada pelo envio dos livros.
+      synonyms: [remessa, expedição, despacho]
+      antonyms: [recebimento]
+  family: [enviar, enviado, reenviar]
+  associated: [correio, encomenda, frete, remetente, destinatário]
+implante:
+  senses:
+    peca:
+      class: s.m.
+      labels: [medicine]
+      text: Peça ou tecido que se coloca no corpo, por cirurgia, para substituir ou ajudar uma parte dele.
+      example: No lugar do dente que caiu, a dentista pôs um implante.
+  family: [implantar, implantação]
+  associated: [prótese, enxerto, cirurgia, dente, transplante]
+refinaria:
+  senses:
+    fabrica:
+      class: s.f.
+      text: Fábrica onde se purifica um produto bruto, como o petróleo ou o açúcar.
+      example: A gasolina sai da refinaria em caminhões.
+  family: [refinar, refino, refinado]
+  broader: [fábrica]
+  associated: [petróleo, gasolina, combustível, açúcar, usina]
+retiro:
+  senses:
+    recolhimento:
+      class: s.m.
+      text: Período que alguém passa longe da rotina, para rezar, pensar ou descansar.
+      example: Em vez de pular o carnaval, ela foi fazer um retiro.
+      synonyms: [recolhimento]
+    lugar:
+      class: s.m.
+      text: Lugar afastado e sossegado.
+      example: O sítio virou o retiro da família nos fins de semana.
+      synonyms: [refúgio, recanto]
+  family: [retirar, retirado]
+  associated: [silêncio, meditação, oração, mosteiro, sossego]
