@@ -11,6 +11,8 @@ export const WORD_ID_LENGTH = { min: 1, max: 200 };
 export const MAX_SUGGESTIONS = 10;
 export const MAX_REVERSE_RESULTS = 50;
 export const MAX_RHYMES = 100;
+/** The number of chips that a group of related words shows before it is expanded. */
+export const COLLAPSED_CHIP_COUNT = 6;
 export const PAGE_SIZE = 20;
 export const MAX_FAVOURITE_CHANGES_PER_REQUEST = 200;
 

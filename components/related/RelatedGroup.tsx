@@ -3,19 +3,18 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { MIN_TOUCH_SIZE, SPACING } from "../../constants/layout";
+import { COLLAPSED_CHIP_COUNT } from "../../contract/limits";
 import type { RelatedWord } from "../../contract/words";
 import { TextButton } from "../button/TextButton";
 import { Card } from "../card/Card";
 import { AppText } from "../text/AppText";
 import { RelatedChip } from "./RelatedChip";
 
-const COLLAPSED_WORD_COUNT = 6;
-
 export function RelatedGroup({ title, words }: { title: string; words: RelatedWord[] }) {
   const { t } = useTranslation("word", { keyPrefix: "related" });
   const [isExpanded, setIsExpanded] = useState(false);
-  const overflowCount = words.length - COLLAPSED_WORD_COUNT;
-  const visibleWords = isExpanded ? words : words.slice(0, COLLAPSED_WORD_COUNT);
+  const overflowCount = words.length - COLLAPSED_CHIP_COUNT;
+  const visibleWords = isExpanded ? words : words.slice(0, COLLAPSED_CHIP_COUNT);
   const toggleLabel = isExpanded ? t("showFewer") : t("showMore", { count: overflowCount });
   return (
     <Card role="group" aria-label={title} style={styles.card}>
