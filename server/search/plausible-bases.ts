@@ -22,6 +22,7 @@ const GRADABLE_CLASSES: WordClass[] = [
 
 const MIN_BASE_DOMINANCE = 50;
 const MIN_RESPELLED_LENGTH = 4;
+const FEMININE_ENDING = /as?$/;
 const STRESSED_FINAL_VOWEL = /[áéêóô]$/;
 
 /** A stressed final vowel stays before the suffix: cafezinho is of café, coquinho is not of cocô. */
@@ -29,6 +30,12 @@ function acceptsSuffix(query: SearchQuery, base: Candidate): boolean {
   const losesStressedVowel =
     STRESSED_FINAL_VOWEL.test(getMatchedText(base)) && !query.key.startsWith(`${base.key}z`);
   return GRADABLE_CLASSES.includes(base.class) && !losesStressedVowel;
+}
+
+/** Mesinha is not of the masculine mês. Probleminha is of problema, whose ending it keeps. */
+function hasMatchingGender(query: SearchQuery, base: Candidate): boolean {
+  const addsFeminineEnding = FEMININE_ENDING.test(query.key) && !FEMININE_ENDING.test(base.key);
+  return !(addsFeminineEnding && base.gender === "masculine");
 }
 
 /** Casa is far commoner than casinha, its diminutive. Caro is little commoner than carinho. */
@@ -69,6 +76,7 @@ export function isPlausibleBase(
     case "diminutive":
       return (
         acceptsSuffix(query, base) &&
+        hasMatchingGender(query, base) &&
         knownWords.every((word) => word.isExternal || isDominant(base, word))
       );
     case "augmentative":

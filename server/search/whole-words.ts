@@ -22,10 +22,8 @@ export function buildWholeWordLookups(query: SearchQuery): Lookup[] {
 }
 
 /** A short text that happens to be a form ("cas") is usually the start of another word. */
-function getWholeWordFactor({ form, key }: Candidate): number {
-  return form
-    ? Math.min(FORM_FACTOR_PER_LETTER ** key.length, WHOLE_WORD_FACTOR)
-    : WHOLE_WORD_FACTOR;
+function getFormFactor({ key }: SearchQuery): number {
+  return Math.min(FORM_FACTOR_PER_LETTER ** key.length, WHOLE_WORD_FACTOR);
 }
 
 export function hasTypedSpelling(query: SearchQuery, candidate: Candidate): boolean {
@@ -42,11 +40,13 @@ function getSpellingProbability(query: SearchQuery, candidate: Candidate): numbe
 /** Scores the words that `query` is, or is a form or another spelling of. */
 export function scoreWholeWords(query: SearchQuery, candidates: Candidate[]): Match[] {
   const storedCandidates = candidates.filter(({ key }) => key === query.key);
-  return [...storedCandidates, ...listDerivedForms(query, candidates)].map((candidate) => ({
-    ...candidate,
-    score:
-      getCandidateWeight(candidate) *
-      getWholeWordFactor(candidate) *
-      getSpellingProbability(query, candidate),
-  }));
+  const isTypedAsForm = storedCandidates.some(
+    (candidate) => candidate.form && hasTypedSpelling(query, candidate),
+  );
+  return [...storedCandidates, ...listDerivedForms(query, candidates)].map((candidate) => {
+    // A headword with other accents ("às") gets no advantage over the form as typed ("as").
+    const factor = candidate.form || isTypedAsForm ? getFormFactor(query) : WHOLE_WORD_FACTOR;
+    const score = getCandidateWeight(candidate) * factor * getSpellingProbability(query, candidate);
+    return { ...candidate, score };
+  });
 }

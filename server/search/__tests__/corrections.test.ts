@@ -35,9 +35,9 @@ describe("a misspelling", () => {
   });
 
   test("that is a rare headword is listed before its correction", async () => {
-    expect(await server.listSuggestions("magestade")).toMatchObject([
-      { id: "magestade", match: "exact" },
-      { id: "majestade", match: "correction" },
+    expect(await server.listSuggestions("cessão")).toMatchObject([
+      { id: "cessão", match: "exact" },
+      { id: "sessão", match: "correction" },
     ]);
   });
 

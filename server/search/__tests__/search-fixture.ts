@@ -6,8 +6,8 @@ import { parseWordList } from "../../portuguese/word-list";
 const NOUNS = `
   ação açúcar anão ator atriz balde boa bota cã café carinho carro casa casaco casal casamento casca
   cascata casinha caso cassino castelo castigo cidadão cidade coco cocô computador exceção excesso
-  farmácia guarda-chuva ideia lagarto majestade mês mico música palmeira pato pacto problema trabalho
-  viaduto viagem vovó vovô xícara
+  farmácia guarda-chuva ideia lagarto majestade mesa mico música pai país palmeira pato pacto problema trabalho
+  cessão sessão viaduto viagem vovó vovô xícara
 `;
 const VERBS = `
   acabar aguentar arrepender-se bater casar dizer enxergar fazer imprimir ir musicar pagar querer ser
@@ -30,6 +30,7 @@ const TOKEN_COUNTS = `
   música:100 lindo:90 quiser:90 caro:80 cocô:60 ação:50 casal:40 computador:40 fizesse:30 casaco:30
   açúcar:25 castelo:20 carinho:20 majestade:20 ansioso:15 castigo:12 cassino:10 exceção:10 pato:10
   excesso:9 enxergar:8 xícara:8 cidadão:8 casca:6 casinha:5 coco:5 cascata:4 lagarto:4 viajem:1
+  sessão:20 mês:90 mesa:60 pai:300 pais:110 país:100
 `;
 
 function createRecords(words: string[], pos: string): string[] {
@@ -56,7 +57,7 @@ export async function createSearchServer() {
       ...createRecords(["Palmeira", "Pará"], "name"),
       ...createRecords(["a", "para"], "prep"),
       ...createRecords(["etc."], "abbrev"),
-      createRecord("magestade", "noun", ["o mesmo que majestade"]),
+      createRecord("mês", "noun", ["Parte do ano"], { tags: ["masculine"] }),
       createRecord("viado", "noun", [{ glosses: ["Insulto"], tags: ["offensive"] }]),
       createRecord("trabalho de merda", "phrase", [{ glosses: ["Tarefa ruim"], tags: ["vulgar"] }]),
     ],

@@ -21,6 +21,7 @@ describe("an inflected form", () => {
     ["lindíssima", "lindo", "superlative"],
     ["cafezinho", "café", "diminutive"],
     ["coquinho", "coco", "diminutive"],
+    ["mesinha", "mesa", "diminutive"],
     ["carrão", "carro", "augmentative"],
     ["rapidamente", "rápido", "adverb"],
     ["fazê-lo", "fazer", "clitic"],
@@ -123,4 +124,10 @@ describe("findLemmas", () => {
   ])("for %s omits %s, %s", async (text, id) => {
     expect(await listLemmaIds(text)).not.toContain(id);
   });
+});
+
+test("a form as typed precedes a less frequent headword with other accents", async () => {
+  const [first, second] = await server.listSuggestions("pais");
+
+  expect([first?.id, second?.id]).toEqual(["pai", "país"]);
 });
