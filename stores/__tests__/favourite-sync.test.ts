@@ -21,8 +21,9 @@ const [cafune, efemero, perrengue] = createSeedEntries();
 const unknownWord = createEntry("inexistente", "Que não existe.");
 let api: InMemoryApi;
 
-beforeEach(() => {
+beforeEach(async () => {
   api = createInMemoryApi({ validToken: SESSION_TOKEN });
+  await hydrateStores();
 });
 
 function signIn(userId = "member-1") {
