@@ -7,5 +7,8 @@ type TabNavigation = { addListener(eventName: "tabPress", listener: () => void):
 export function useTabPress(onPress: () => void): void {
   const navigation = useNavigation<TabNavigation>();
   const handlePress = useEffectEvent(onPress);
-  useEffect(() => navigation.addListener("tabPress", () => handlePress()), [navigation]);
+  useEffect(() => {
+    // The event precedes the render that makes the tab's content interactive.
+    return navigation.addListener("tabPress", () => requestAnimationFrame(() => handlePress()));
+  }, [navigation]);
 }

@@ -146,3 +146,12 @@ test("the first letter narrows a reverse search", async ({ page }) => {
 
   await expect(page.getByTestId("search-results").getByRole("link").first()).toHaveText(/^f/);
 });
+
+test("returning to the Search tab focuses its field", async ({ page }) => {
+  await page.goto("/search");
+  await page.getByRole("link", { name: "Ajustes" }).click();
+
+  await page.getByRole("link", { name: "Buscar" }).click();
+
+  await expect(page.getByRole("searchbox")).toBeFocused();
+});
