@@ -6,6 +6,7 @@ import { useFonts } from "expo-font";
 import { useEffect, useState } from "react";
 
 import { hydrateStores } from "../stores/hydrate-stores";
+import { useIconFonts } from "./useIconFonts";
 
 /** Returns true once the fonts and the persisted stores have loaded. */
 export function useAppReady(): boolean {
@@ -15,9 +16,10 @@ export function useAppReady(): boolean {
     SourceSerif4_600SemiBold,
     SourceSerif4_600SemiBold_Italic,
   });
+  const areIconFontsReady = useIconFonts();
   const [isHydrated, setIsHydrated] = useState(false);
   useEffect(() => {
     void hydrateStores().then(() => setIsHydrated(true));
   }, []);
-  return isHydrated && (areFontsLoaded || fontError !== null);
+  return isHydrated && areIconFontsReady && (areFontsLoaded || fontError !== null);
 }
