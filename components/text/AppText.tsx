@@ -1,8 +1,10 @@
-import { Platform, Text, type TextProps } from "react-native";
+import mapValues from "lodash/mapValues";
+import { useContext } from "react";
+import { Platform, StyleSheet, Text, type TextProps } from "react-native";
 
-import type { ColorName } from "../../constants/colors";
+import { COLORS, type ColorName } from "../../constants/colors";
 import { FONTS, TYPOGRAPHY, type TextVariant } from "../../constants/typography";
-import { useColors } from "../../hooks/useColors";
+import { ThemeNameContext } from "../../hooks/useColors";
 
 /** Makes screen readers pronounce an element in Portuguese, whatever the interface language. */
 export const PORTUGUESE_LANGUAGE_PROPS =
@@ -24,17 +26,24 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const colors = useColors();
+  const themeName = useContext(ThemeNameContext);
   return (
     <Text
       {...(isPortuguese && PORTUGUESE_LANGUAGE_PROPS)}
       {...textProps}
       style={[
-        TYPOGRAPHY[variant],
-        { color: colors[color] },
-        font && { fontFamily: FONTS[font] },
+        variantStyles[variant],
+        colorStyles[themeName][color],
+        font && fontStyles[font],
         style,
       ]}
     />
   );
 }
+
+// A browser gets these as CSS classes, whereas an inline style is converted on every render.
+const variantStyles = StyleSheet.create(TYPOGRAPHY);
+const fontStyles = StyleSheet.create(mapValues(FONTS, (fontFamily) => ({ fontFamily })));
+const colorStyles = mapValues(COLORS, (colors) =>
+  StyleSheet.create(mapValues(colors, (color) => ({ color }))),
+);
