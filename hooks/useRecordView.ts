@@ -15,5 +15,9 @@ export function useRecordView(entry: WordEntry | undefined): void {
       requestApi("recordView", { body: { wordId: entry.id } }).catch(noop);
     }
   });
-  useEffect(() => recordView(), [entry?.id]);
+  useEffect(() => {
+    // The timer keeps the storage writes and the request out of the task that shows the entry.
+    const timer = setTimeout(() => recordView(), 0);
+    return () => clearTimeout(timer);
+  }, [entry?.id]);
 }

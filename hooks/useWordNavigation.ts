@@ -29,7 +29,8 @@ export function useWordNavigation() {
     return {
       role: "link" as const,
       onHoverIn: () => prefetchWord(word.id),
-      onPressIn: () => prefetchWord(word.id),
+      // In a browser, onPressIn fires only when a short touch ends.
+      onTouchStart: () => prefetchWord(word.id),
       onPress: () => navigateToWord(word, tab),
     };
   }

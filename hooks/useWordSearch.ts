@@ -1,14 +1,18 @@
 import { keepPreviousData, queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 import { useNavigation } from "expo-router";
+import { useEffect, useEffectEvent } from "react";
 
 import { SUGGESTION_MIN_LENGTH } from "../contract/limits";
 import { openWord } from "../services/navigation";
 import type { RequestApi } from "../stores/request-api";
 import { useDebouncedValue } from "./useDebouncedValue";
 import { useServices } from "./useServices";
+import { usePrefetchWord } from "./useWord";
 import { useWordNavigation } from "./useWordNavigation";
 
 export const SUGGESTION_DEBOUNCE_MS = 50;
+// Longer than the gap between two keys, so that a suggestion that the next key replaces is skipped.
+export const PREFETCH_DELAY_MS = 300;
 
 function getSuggestionOptions(requestApi: RequestApi, query: string) {
   return queryOptions({
@@ -28,6 +32,18 @@ export function useSuggestions(query: string) {
     ...getSuggestionOptions(requestApi, debouncedQuery),
     placeholderData: keepPreviousData,
   });
+}
+
+/** Downloads the entry of `wordId` once it has been the first suggestion for PREFETCH_DELAY_MS. */
+export function useSuggestionPrefetch(wordId: string | undefined): void {
+  const prefetchWord = useEffectEvent(usePrefetchWord());
+  useEffect(() => {
+    if (wordId === undefined) {
+      return undefined;
+    }
+    const timer = setTimeout(() => prefetchWord(wordId), PREFETCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [wordId]);
 }
 
 /** Returns a function that opens the best match of a query, or the query itself if it has none. */

@@ -1,4 +1,5 @@
 import groupBy from "lodash/groupBy";
+import { useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RELATED_KINDS, type WordEntry } from "../../contract/words";
@@ -8,18 +9,23 @@ import { EmptyState } from "../feedback/EmptyState";
 import { RelatedGroup } from "./RelatedGroup";
 import { WordTrail } from "./WordTrail";
 
+const FIRST_RENDER_GROUP_COUNT = 2;
+
 type RelatedTabProps = { entry: WordEntry; onOpenDefinitions: () => void };
 
 export function RelatedTab({ entry, onOpenDefinitions }: RelatedTabProps) {
   const { t } = useTranslation("word", { keyPrefix: "related" });
   const wordsByKind = groupBy(entry.related, "kind");
+  // The first render delays the screen transition, so it mounts only the top groups.
+  const isFirstRender = useDeferredValue(false, true);
+  const groups = RELATED_KINDS.flatMap((kind) => {
+    const words = wordsByKind[kind];
+    return words ? <RelatedGroup key={kind} title={t(`kinds.${kind}`)} words={words} /> : [];
+  });
   return (
     <>
-      <WordTrail currentLemma={entry.lemma} />
-      {RELATED_KINDS.map((kind) => {
-        const words = wordsByKind[kind];
-        return words && <RelatedGroup key={kind} title={t(`kinds.${kind}`)} words={words} />;
-      })}
+      <WordTrail currentLemma={entry.lemma} isFirstRender={isFirstRender} />
+      {isFirstRender ? groups.slice(0, FIRST_RENDER_GROUP_COUNT) : groups}
       {entry.related.length > 0 ? (
         <Footnote text={t("peekHint")} />
       ) : (

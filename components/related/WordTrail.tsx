@@ -1,20 +1,26 @@
 import { router } from "expo-router";
 import { Fragment, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
-import { CARD_GAP, SPACING } from "../../constants/layout";
+import { CARD_GAP, MIN_TOUCH_SIZE, SPACING } from "../../constants/layout";
 import { useWordTrail } from "../../hooks/useWordTrail";
 import { TextButton } from "../button/TextButton";
 import { Icon } from "../icon/Icon";
 import { AppText, PORTUGUESE_LANGUAGE_PROPS } from "../text/AppText";
 
-export function WordTrail({ currentLemma }: { currentLemma: string }) {
+type WordTrailProps = { currentLemma: string; isFirstRender: boolean };
+
+/** The first render only reserves the height, so that its cost does not grow with the trail. */
+export function WordTrail({ currentLemma, isFirstRender }: WordTrailProps) {
   const { t } = useTranslation("word");
   const previousLemmas = useWordTrail();
   const scrollViewRef = useRef<ScrollView>(null);
   if (previousLemmas.length === 0) {
     return null;
+  }
+  if (isFirstRender) {
+    return <View style={styles.trail} />;
   }
   return (
     <ScrollView
@@ -49,7 +55,12 @@ export function WordTrail({ currentLemma }: { currentLemma: string }) {
 }
 
 const styles = StyleSheet.create({
-  trail: { flexGrow: 0, marginHorizontal: -SPACING.margin, marginVertical: -CARD_GAP },
+  trail: {
+    flexGrow: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    marginHorizontal: -SPACING.margin,
+    marginVertical: -CARD_GAP,
+  },
   steps: { alignItems: "center", paddingHorizontal: SPACING.margin },
   step: { alignItems: "center", paddingHorizontal: SPACING.tiny, outlineOffset: -2 },
 });

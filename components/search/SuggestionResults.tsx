@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Suggestion } from "../../contract/search";
-import { useSuggestions } from "../../hooks/useWordSearch";
+import { useSuggestionPrefetch, useSuggestions } from "../../hooks/useWordSearch";
 import { openWord } from "../../services/navigation";
 import { useConnectionStore } from "../../stores/connection-store";
 import { TextButton } from "../button/TextButton";
@@ -47,9 +47,9 @@ const SuggestionList = memo(function SuggestionList({
 type SuggestionResultsProps = { query: string; onSearchByMeaning: () => void };
 
 export function SuggestionResults({ query, onSearchByMeaning }: SuggestionResultsProps) {
-  const { t } = useTranslation("search");
   const isOffline = useConnectionStore((state) => state.isOffline);
   const { data, error, isPlaceholderData, refetch } = useSuggestions(query);
+  useSuggestionPrefetch(data?.words[0]?.id);
   if (isOffline) {
     return <CachedMatches query={query} />;
   }
