@@ -2,6 +2,8 @@ import { execFileSync } from "node:child_process";
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
+import { MAX_WEB_KILOBYTES, measureWebKilobytes } from "./web-bundle-size";
+
 const OUTPUT_DIRECTORY = ".cache/bundles";
 
 // A source map names each module by its path from the project root.
@@ -45,4 +47,11 @@ for (const [platform, forbiddenPatterns] of Object.entries(FORBIDDEN_PATTERNS_BY
     console.error(`  ${forbiddenPath}`);
     process.exitCode = 1;
   }
+}
+
+const webKilobytes = measureWebKilobytes(OUTPUT_DIRECTORY);
+console.log(`web: ${webKilobytes} KB of gzipped JavaScript`);
+if (webKilobytes > MAX_WEB_KILOBYTES) {
+  console.error(`  The limit is ${MAX_WEB_KILOBYTES} KB`);
+  process.exitCode = 1;
 }

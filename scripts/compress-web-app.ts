@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { brotliCompressSync, constants } from "node:zlib";
+
+import { gzipContent } from "./web-bundle-size";
 
 // The server sends these copies, so that no request makes it compress a file of several megabytes.
 const WEB_DIRECTORY = "dist/web";
@@ -12,5 +14,5 @@ for (const fileName of fileNames.filter((name) => LARGE_FILE_NAME.test(name))) {
   const filePath = path.join(WEB_DIRECTORY, fileName);
   const content = readFileSync(filePath);
   writeFileSync(`${filePath}.br`, brotliCompressSync(content, BROTLI_OPTIONS));
-  writeFileSync(`${filePath}.gz`, gzipSync(content, { level: constants.Z_BEST_COMPRESSION }));
+  writeFileSync(`${filePath}.gz`, gzipContent(content));
 }
