@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -11,7 +11,7 @@ import { waitUntil } from "../server/wait-until";
 import { createHttpRequester, createServerVariables } from "./support/api-process";
 import { LOOPBACK_HOST } from "./support/ports";
 import { startProcessGroup, type ProcessGroup } from "./support/process-group";
-import { buildRelease, runCommand } from "./support/release-build";
+import { buildRelease, deleteRelease, runCommand } from "./support/release-build";
 import { SMTP_PASSWORD, startSmtpInbox, type SmtpInbox } from "./support/smtp-inbox";
 
 const BUILD_TIMEOUT_MS = 600_000;
@@ -34,8 +34,8 @@ beforeAll(async () => {
 }, BUILD_TIMEOUT_MS);
 afterAll(async () => {
   await Promise.all([inbox.close(), testServer.close()]);
-  rmSync(releaseDirectory, { recursive: true });
-});
+  deleteRelease(releaseDirectory);
+}, BUILD_TIMEOUT_MS);
 
 let origin: string;
 let serverProcess: ProcessGroup;

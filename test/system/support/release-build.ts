@@ -1,15 +1,9 @@
-import { cpSync } from "node:fs";
+import { execFileSync } from "node:child_process";
+import { readdirSync } from "node:fs";
 
-import packageLock from "../../../package-lock.json";
 import { startProcessGroup } from "./process-group";
 
-const EXCLUDED_PATH = /^(\.[^/]+|dev|test|bench|dist|android|ios)$/;
-// These are the packages that `npm prune --omit=dev` removes.
-const DEV_PACKAGE_PATHS = new Set(
-  Object.entries(packageLock.packages)
-    .filter(([, lockEntry]) => "dev" in lockEntry)
-    .map(([packagePath]) => packagePath),
-);
+const EXCLUDED_NAME = /^(\..+|dev|test|bench|dist|android|ios)$/;
 
 /** Runs `commandLine` to completion and returns its output. Throws when it fails. */
 export async function runCommand(commandLine: string, variables: object, directory: string) {
@@ -23,10 +17,13 @@ export async function runCommand(commandLine: string, variables: object, directo
 
 /** Copies the checkout to `releaseDirectory` without development code or packages, and builds it. */
 export async function buildRelease(releaseDirectory: string) {
-  cpSync(".", releaseDirectory, {
-    recursive: true,
-    verbatimSymlinks: true,
-    filter: (sourcePath) => !EXCLUDED_PATH.test(sourcePath) && !DEV_PACKAGE_PATHS.has(sourcePath),
-  });
+  const sourceNames = readdirSync(".").filter((name) => !EXCLUDED_NAME.test(name));
+  // On node_modules, cp and rm are several times faster than their equivalents in node:fs.
+  execFileSync("cp", ["-RP", ...sourceNames, releaseDirectory]);
+  await runCommand("npm prune --omit=dev --offline --no-audit", {}, releaseDirectory);
   await runCommand("npm run build", { EXPO_OFFLINE: "1" }, releaseDirectory);
+}
+
+export function deleteRelease(releaseDirectory: string) {
+  execFileSync("rm", ["-rf", releaseDirectory]);
 }
