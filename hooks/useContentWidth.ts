@@ -7,3 +7,8 @@ export function useContentWidth(): number {
   const { width } = useWindowDimensions();
   return Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.margin;
 }
+
+/** Returns true when the window is wider than the content column, as on a desktop. */
+export function useIsWideWindow(): boolean {
+  return useWindowDimensions().width > MAX_CONTENT_WIDTH;
+}

@@ -6,12 +6,13 @@ import { SPACING } from "../../constants/layout";
 import { TYPOGRAPHY } from "../../constants/typography";
 import type { WordTab } from "../../constants/word-tabs";
 import { useColors } from "../../hooks/useColors";
-import { useContentWidth } from "../../hooks/useContentWidth";
+import { useContentWidth, useIsWideWindow } from "../../hooks/useContentWidth";
 import { moveFocus } from "../../services/focus";
 import { Touchable } from "../button/Touchable";
 import { AppText } from "../text/AppText";
 
 const TAB_PADDING = 10;
+const COMPACT_TAB_PADDING = 4;
 
 export function getTabBarHeight(fontScale: number): number {
   return Math.ceil(TYPOGRAPHY.body.lineHeight * fontScale) + 2 * SPACING.medium;
@@ -30,6 +31,8 @@ export function WordTabBar({ tabs, selectedTab, shouldFocus, onSelect }: WordTab
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const barWidth = useContentWidth() + 2 * SPACING.margin;
+  // A mouse cannot drag the bar, so on a desktop all the tabs must fit the column.
+  const isCompact = useIsWideWindow();
   const scrollViewRef = useRef<ScrollView>(null);
   const selectedTabRef = useRef<View>(null);
   const hasScrolledRef = useRef(false);
@@ -67,7 +70,7 @@ export function WordTabBar({ tabs, selectedTab, shouldFocus, onSelect }: WordTab
         role="tablist"
         aria-label={t("tabsLabel")}
         showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.tabs}
+        contentContainerStyle={isCompact ? styles.compactTabs : styles.tabs}
       >
         {tabs.map((tab) => {
           const isSelected = tab === selectedTab;
@@ -78,16 +81,23 @@ export function WordTabBar({ tabs, selectedTab, shouldFocus, onSelect }: WordTab
               role="tab"
               aria-selected={isSelected}
               onPress={() => onSelect(tab)}
-              style={styles.tab}
+              style={[styles.tab, isCompact && styles.compactTab]}
             >
               <AppText
                 font={isSelected ? "semibold" : "regular"}
                 color={isSelected ? "ink" : "muted"}
+                style={isCompact && styles.compactLabel}
               >
                 {t(`tabs.${tab}`)}
               </AppText>
               {isSelected && (
-                <View style={[styles.indicator, { backgroundColor: colors.accent }]} />
+                <View
+                  style={[
+                    styles.indicator,
+                    isCompact && styles.compactIndicator,
+                    { backgroundColor: colors.accent },
+                  ]}
+                />
               )}
             </Touchable>
           );
@@ -103,4 +113,12 @@ const styles = StyleSheet.create({
   // The scroll view would clip a focus outline drawn outside the tab.
   tab: { paddingHorizontal: TAB_PADDING, borderRadius: SPACING.small, outlineOffset: -2 },
   indicator: { position: "absolute", left: TAB_PADDING, right: TAB_PADDING, bottom: 0, height: 2 },
+  compactTabs: {
+    flexGrow: 1,
+    justifyContent: "space-between",
+    paddingHorizontal: SPACING.margin - COMPACT_TAB_PADDING,
+  },
+  compactTab: { paddingHorizontal: COMPACT_TAB_PADDING },
+  compactLabel: { fontSize: 14 },
+  compactIndicator: { left: COMPACT_TAB_PADDING, right: COMPACT_TAB_PADDING },
 });

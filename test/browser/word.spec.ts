@@ -94,3 +94,11 @@ test("Back returns to the same row of a long rhyme list", async ({ page }) => {
   await expect(getWordLink(page, lemma)).toBeInViewport();
   await expect(page.getByRole("tablist")).toBeInViewport();
 });
+
+test("a desktop shows the last tab of a verb without scrolling", async ({ page }) => {
+  await page.setViewportSize({ width: 1280, height: 800 });
+
+  await page.goto("/word/cantar");
+
+  await expect(page.getByRole("tab", { name: "Conjugação" })).toBeInViewport({ ratio: 1 });
+});
