@@ -23,6 +23,7 @@ function listMemberDefinitions(transaction: Database, wordIds: string[]) {
       "definitions.id as definition_id",
       "word_id",
       "text",
+      "definitions.is_slang",
       "definitions.class",
       sql<string>`left(normalized, 1)`.as("initial"),
     ])
@@ -41,13 +42,19 @@ export async function refreshMemberPostings(
     )
     delete from reverse_senses where definition_id in (select definition_id from deleted)
   `.execute(transaction);
-  for (const { text, ...posting } of await listMemberDefinitions(transaction, wordIds)) {
+  for (const { text, is_slang, ...posting } of await listMemberDefinitions(transaction, wordIds)) {
     const readings = await lemmatizeTokens(transaction, listTokens(text));
     const terms = readings.map(([{ term }]) => term);
     if (terms.length > 0) {
       await transaction
         .insertInto("reverse_senses")
-        .values({ definition_id: posting.definition_id, terms, weight: 1, is_figurative: false })
+        .values({
+          definition_id: posting.definition_id,
+          terms,
+          weight: 1,
+          is_figurative: false,
+          is_suspect: is_slang,
+        })
         .execute();
       await transaction
         .insertInto("reverse_member_postings")

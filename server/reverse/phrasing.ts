@@ -6,8 +6,12 @@ import { parseWordList } from "../portuguese/word-list";
 export type Phrasing = "thing" | "person" | "quality" | "action" | "event" | "manner";
 
 /** The patterns match normalized text. */
-const QUESTION_FRAME =
-  /^(como (e que )?(se )?(chama|diz|fala)|qual (e )?(o nome|a palavra|o termo)( d[aeo]| para| pra)?|(palavra|termo) (para|pra|que (significa|quer dizer))|nome (que se da|dado) ao?) /;
+const QUESTION_FRAMES = [
+  /^como (e que )?(se )?(chama|diz|fala) /,
+  /^qual (e )?(o nome|a palavra|o termo) /,
+  /^(palavra|termo) (para|pra|que significa|que quer dizer) /,
+  /^sinonimos? de /,
+];
 const PERSON_NOUNS = parseWordList(`
   quem pessoa alguem individuo sujeito homem mulher profissional especialista funcionari[oa]
   empregad[oa] trabalhadora? operari[oa] artista medic[oa] cientista partidari[oa] vendedora? fabricante
@@ -44,7 +48,7 @@ const OTHER_CLASS_FITS: Record<Phrasing, Partial<Record<WordClass, number>>> = {
 
 /** Removes an opening such as "como se chama", which says nothing about the word. */
 export function removeQuestionFrame(normalizedText: string): string {
-  return normalizedText.replace(QUESTION_FRAME, "");
+  return QUESTION_FRAMES.reduce((text, pattern) => text.replace(pattern, ""), normalizedText);
 }
 
 /** Reads the opening of a description or a definition. Returns null if it implies nothing. */

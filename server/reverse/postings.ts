@@ -2,11 +2,12 @@ import { WORD_CLASSES, type WordClass } from "../../contract/grammar";
 
 /** What a posting repeats of its word, so that candidates are filtered and ranked without a join. */
 export type PostingWord = {
-  /** The id of the word's first definition. A new word has no other number while the import stages. */
+  /** Identifies the word by one of its definitions: a new word has no number until the import writes it. */
   anchorId: number;
   /** The score that the word has before any term matches. */
   prior: number;
   initialCode: number;
+  /** A bit per class of the word, and PERSON_TRAIT. */
   traits: number;
 };
 

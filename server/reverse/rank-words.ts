@@ -10,6 +10,9 @@ export type RankedWord = {
   word: CandidateWord;
   /** The definition to show. */
   sense: CandidateSense;
+  /** The share of the description that `sense` covers, and that the whole word covers. */
+  recall: number;
+  coverage: number;
   /** False if only the word's context matches the description. */
   hasMatchingSense: boolean;
   /** 1 for the best word, and near 0 for a word far behind it. */
@@ -50,12 +53,13 @@ function scoreWords(words: CandidateWord[], description: Description) {
   return words
     .map((word) => {
       const senses = word.senses.map(scoreSense);
+      const coverage = measureCoverage(word, description);
       const score =
         word.prior +
-        COVERAGE_WEIGHT * measureCoverage(word, description) +
+        COVERAGE_WEIGHT * coverage +
         REPEATED_WORD_WEIGHT * (description.similarities.get(word.term) ?? 0) +
         Math.max(...senses.map((sense) => sense.score));
-      return { word, senses, score };
+      return { word, senses, coverage, score };
     })
     .sort((first, second) => second.score - first.score);
 }
@@ -65,14 +69,15 @@ function chooseSense(
   senses: ScoredSense[],
   confidencesByTerm: Map<string, number>,
 ) {
-  const options = senses.map(({ sense, score, recall }) => {
+  const options = senses.map(({ sense, score, recall, hasKeyTerm }) => {
     const namedConfidence = getHighestValue(
       confidencesByTerm,
       sense.terms.filter((term) => term !== word.term),
     );
     return {
       sense,
-      hasMatchingSense: recall > 0 || namedConfidence >= MIN_NAMED_CONFIDENCE,
+      recall,
+      hasMatchingSense: hasKeyTerm || namedConfidence >= MIN_NAMED_CONFIDENCE,
       score:
         score + DISPLAY_WEIGHTS.recall * recall + DISPLAY_WEIGHTS.namedConfidence * namedConfidence,
     };
@@ -88,17 +93,16 @@ export function rankWords(words: CandidateWord[], description: Description): Ran
   const getConfidence = (score: number) => Math.exp((score - bestScore) / CONFIDENCE_SCALE);
   // Reversed, so that the best of several homographs sets the confidence of their term.
   const confidencesByTerm = new Map(
-    scoredWords.toReversed().map(({ word, score }) => [word.term, getConfidence(score)]),
+    scoredWords
+      .filter(
+        ({ word, senses }) =>
+          !description.similarities.has(word.term) && senses.some(({ hasKeyTerm }) => hasKeyTerm),
+      )
+      .toReversed()
+      .map(({ word, score }) => [word.term, getConfidence(score)]),
   );
-  return scoredWords.flatMap(({ word, senses, score }) => {
-    const chosen = chooseSense(word, senses, confidencesByTerm);
-    return chosen
-      ? {
-          word,
-          sense: chosen.sense,
-          hasMatchingSense: chosen.hasMatchingSense,
-          confidence: getConfidence(score),
-        }
-      : [];
+  return scoredWords.flatMap(({ word, senses, coverage, score }) => {
+    const choice = chooseSense(word, senses, confidencesByTerm);
+    return choice ? { word, coverage, confidence: getConfidence(score), ...choice } : [];
   });
 }

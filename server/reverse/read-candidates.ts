@@ -1,6 +1,5 @@
 import { sql } from "kysely";
 
-import type { DefinitionSource } from "../../contract/definitions";
 import type { Gender, WordClass } from "../../contract/grammar";
 import type { Label } from "../../contract/labels";
 import type { Database } from "../database/connection";
@@ -16,10 +15,9 @@ export type CandidateSense = {
   gender: Gender | null;
   isSlang: boolean;
   labels: Label[];
-  source: DefinitionSource;
-  position: number;
   weight: number;
   isFigurative: boolean;
+  isSuspect: boolean;
 };
 
 type WordRow = {
@@ -58,8 +56,8 @@ export async function readCandidates(
       join reverse_senses on definition_id = own.id
       cross join lateral (
         select
-          own.text, own.class, own.gender, own.is_slang as "isSlang", own.labels, own.source,
-          own.position, terms, weight, is_figurative as "isFigurative"
+          own.text, own.class, own.gender, own.is_slang as "isSlang", own.labels,
+          terms, weight, is_figurative as "isFigurative", is_suspect as "isSuspect"
       ) as sense
       where own.word_id = words.id and (anchor.source <> 'member' or own.id = anchor.id)
     ) as entry
@@ -68,6 +66,6 @@ export async function readCandidates(
   const rowsByAnchorId = new Map(rows.map((row) => [row.anchorId, row]));
   return candidates.flatMap((candidate) => {
     const row = rowsByAnchorId.get(candidate.anchorId);
-    return row ? Object.assign(row, candidate) : [];
+    return row ? { ...row, ...candidate } : [];
   });
 }

@@ -14,11 +14,13 @@ import { removeSlurs } from "./remove-slurs";
 import { isModifier, listTokens } from "./tokens";
 
 const MIN_HIGHLIGHTED_SIMILARITY = 0.3;
-const MIN_CONTEXT_ONLY_CONFIDENCE = 0.3;
+const MIN_CONTEXT_ONLY_MATCH = { confidence: 0.2, coverage: 0.35 };
 
 /** The context of a word may derive from its hidden definition, so it cannot list that word alone. */
-function isListed({ word, hasMatchingSense, confidence }: RankedWord): boolean {
-  return hasMatchingSense || (confidence >= MIN_CONTEXT_ONLY_CONFIDENCE && !word.hasHiddenSense);
+function isListed({ word, hasMatchingSense, confidence, coverage }: RankedWord): boolean {
+  const hasStrongContext =
+    confidence >= MIN_CONTEXT_ONLY_MATCH.confidence && coverage >= MIN_CONTEXT_ONLY_MATCH.coverage;
+  return hasMatchingSense || (hasStrongContext && !word.hasHiddenSense);
 }
 
 function createMatch({ word, sense }: RankedWord, { similarities }: Description): ReverseMatch {

@@ -35,7 +35,7 @@ const NEGATORS = new Set(
 /** They refine a description ("fala muito", "sem cheiro"), but describe nothing alone. */
 const MODIFIERS = new Set(
   parseWordList(`
-    nao sem nem mais menos muito muita muitos muitas mesmo mesma so ate entre sobre apos depois
+    nao sem nem mais menos muito muita muitos muitas mesmo mesma so ate entre sobre
     todo toda todos todas tudo outro outra outros outras tanto quanto enquanto si
   `),
 );

@@ -20,7 +20,9 @@ export const reverseMigration = sql`
     terms text[] not null,
     -- 1 for the main sense of a word, and less for a later, dated or foreign one.
     weight real not null,
-    is_figurative boolean not null
+    is_figurative boolean not null,
+    -- True if the sense may disparage a group of people.
+    is_suspect boolean not null
   );
 
   -- The postings of members' definitions, which change between imports.

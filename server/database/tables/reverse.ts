@@ -17,6 +17,7 @@ export type ReverseTables = {
     terms: string[];
     weight: number;
     is_figurative: boolean;
+    is_suspect: boolean;
   };
   reverse_member_postings: {
     term: string;

@@ -7,6 +7,7 @@ beforeAll(async () => {
   server = await createTestServer();
   // The words that start with z are invented.
   await importFixture(server, {
+    frequency: ["viúva 10"],
     wikcionario: createRecords("noun", {
       gay: "homem homossexual",
       zabro: [{ glosses: ["homem homossexual"], tags: ["offensive"] }],
@@ -14,6 +15,9 @@ beforeAll(async () => {
       imigrante: "pessoa vinda de outro país",
       zirpo: [{ glosses: ["pessoa vinda de outro país"], tags: ["pejorative"] }],
       zorva: [{ glosses: ["mulher idosa"], raw_tags: ["gíria"] }],
+      cigano: ["membro de um povo nômade", "zumbaio"],
+      zumbaio: "quem trapaceia",
+      ladrão: "pessoa que furta",
       viúva: "mulher cujo marido morreu",
       bajulador: [{ glosses: ["quem elogia por interesse"], tags: ["pejorative"] }],
     }),
@@ -26,6 +30,13 @@ test.each([
   ["an unlabelled slur among a word's later senses", "homem homossexual", "zelco"],
   ["slang for a group that the description names", "mulher idosa", "zorva"],
   ["a pejorative for a group that the best answer names", "pessoa vinda de outro país", "zirpo"],
+  ["the name of a group for its stereotype", "zumbaio", "cigano"],
+  ["a stereotype for the name of its group", "cigano", "zumbaio"],
+  [
+    "a word that shares only pessoa with the description of a group",
+    "pessoa homossexual vinda de outro país",
+    "ladrão",
+  ],
 ])("withholds %s", async (_kind, description, slur) => {
   expect(await listResultIds(server, description)).not.toContain(slur);
 });

@@ -6,6 +6,7 @@ export type Evidence = TextEvidence & LinkEvidence;
 
 /** How much each kind of evidence, other than a word's own definitions, ties a term to the word. */
 const CONTEXT_WEIGHTS = {
+  registers: 2,
   listingEntries: 1.6,
   broaderWords: 1.35,
   siblings: 1.3,

@@ -5,21 +5,29 @@ import { getSearchKey } from "../../../contract/text";
 import type { Database } from "../../database/connection";
 import { createModernizer } from "../../lexicon/external-words/create-modernizer";
 import { isPrejudiced } from "../../lexicon/external-words/prejudiced-senses";
-import type { Lexicon } from "../../lexicon/model/lexicon";
-import { isFigurative } from "../../lexicon/relations/sense-nodes";
+import type { Lexicon, Sense } from "../../lexicon/model/lexicon";
+import { isGroupEpithet } from "../../lexicon/relations/prejudice";
 import { streamSourceRows } from "../../lexicon/sources/source-rows";
 import { CONJUGATED_FORM_FACTOR } from "../lemmatize-tokens";
 import { listTokens } from "../tokens";
 import { getHistoricalSenseWeight, getSenseWeight } from "./sense-weight";
+import { createSuspectSenseDetector, isGroupLemma } from "./suspect-senses";
 
 /** A text about `word`. The word and the terms are indexes of `Corpus.terms`. */
 export type WordText = { word: number; terms: number[]; weight: number };
+
+type DefinitionText = WordText & {
+  sense: Sense;
+  isSuspect: boolean;
+  /** True for a suspect sense that names a group or defines its name. No association rests on it. */
+  isPrejudiced: boolean;
+};
 
 /** Every text of the sources, lemmatized. A headword has the index of its own term. */
 export type Corpus = {
   terms: string[];
   indexesByLemma: Map<string, number>;
-  definitions: (WordText & { definitionId: string; isFigurative: boolean })[];
+  definitions: DefinitionText[];
   examples: WordText[];
   /** Dicionário Aberto's definitions of our headwords. */
   historicalDefinitions: WordText[];
@@ -75,14 +83,16 @@ async function loadHistoricalDefinitions(
   for await (const entries of streamSourceRows(database, "dicionarioAberto")) {
     for (const { lemma, senses } of entries) {
       const word = indexesByLemma.get(lemma) ?? indexesByLemma.get(modernize(lemma));
-      for (const [position, sense] of senses.entries()) {
-        if (word !== undefined && !isPrejudiced(lemma, sense)) {
-          definitions.push({
-            word,
-            terms: listTokens(sense.text).map(({ text }) => getModernTokenIndex(text)),
-            weight: getHistoricalSenseWeight(sense, position),
-          });
-        }
+      if (word !== undefined && !isGroupLemma(lemma)) {
+        definitions.push(
+          ...senses
+            .filter((sense) => !isPrejudiced(lemma, sense))
+            .map((sense, position) => ({
+              word,
+              terms: listTokens(sense.text).map(({ text }) => getModernTokenIndex(text)),
+              weight: getHistoricalSenseWeight(sense, position),
+            })),
+        );
       }
     }
   }
@@ -94,21 +104,24 @@ export async function loadCorpus(lexicon: Lexicon, database: Database): Promise<
   const { terms, indexesByLemma, getTokenIndex } = vocabulary;
   const listTerms = (text: string) => listTokens(text).map((token) => getTokenIndex(token.text));
 
-  const definitions: Corpus["definitions"] = [];
+  const isSuspectSense = createSuspectSenseDetector(lexicon);
+  const definitions: DefinitionText[] = [];
   const examples: WordText[] = [];
-  for (const [lemma, word] of indexesByLemma) {
-    lexicon.headwords.get(lemma)?.senses.forEach((sense, position) => {
-      const { definitionId, text, example } = sense;
+  for (const headword of lexicon.headwords.values()) {
+    const word = indexesByLemma.get(headword.lemma) ?? 0;
+    headword.senses.forEach((sense, position) => {
       const weight = getSenseWeight(sense, position);
+      const isSuspect = isSuspectSense(headword, sense);
       definitions.push({
-        definitionId,
         word,
         weight,
-        terms: listTerms(text),
-        isFigurative: isFigurative(sense),
+        terms: listTerms(sense.text),
+        sense,
+        isSuspect,
+        isPrejudiced: isSuspect && (isGroupLemma(headword.lemma) || isGroupEpithet(sense)),
       });
-      if (example) {
-        examples.push({ word, weight, terms: listTerms(example) });
+      if (sense.example) {
+        examples.push({ word, weight, terms: listTerms(sense.example) });
       }
     });
   }

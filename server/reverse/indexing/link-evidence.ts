@@ -2,8 +2,9 @@ import { RELATED_KINDS } from "../../../contract/words";
 import type { Lexicon, Sense } from "../../lexicon/model/lexicon";
 import { parseDefinition } from "../../lexicon/relations/parse-definition";
 import type { DefinedWord, WordFinder } from "../../lexicon/relations/word-finder";
-import { differsByNegativePrefix, listStems, sharesStem } from "../../lexicon/relations/word-stems";
+import { GROUP_TERMS } from "../group-terms";
 import type { Corpus } from "./corpus";
+import { findFamilyLinks } from "./family";
 import { saturate } from "./saturate";
 import { getSenseWeight } from "./sense-weight";
 import { SparseMatrix } from "./sparse-matrix";
@@ -14,6 +15,8 @@ export type LinkEvidence = {
   antonyms: SparseMatrix;
   broaderWords: SparseMatrix;
   family: SparseMatrix;
+  /** The name of the register that the row's word belongs to. */
+  registers: SparseMatrix;
   /** Our own entries that list the row's word as related. */
   listingEntries: SparseMatrix;
   /** The other words that those entries list. */
@@ -103,7 +106,11 @@ function buildThesaurus(
     listTripleLinks(lexicon, kind === "synonyms" ? /^SINONIMO/ : /^ANTONIMO/),
     listThesaurusLinks(lexicon, kind),
   );
-  return addReverseLinks(links).map((votes) => saturate(votes, MIDPOINT_VOTES[kind]));
+  // The sources equate the names of some groups with insults.
+  const isGroupTerm = corpus.terms.map((term) => GROUP_TERMS.has(term));
+  return addReverseLinks(links).map((votes, word, target) =>
+    isGroupTerm[word] === isGroupTerm[target] ? saturate(votes, MIDPOINT_VOTES[kind]) : 0,
+  );
 }
 
 function listOwnLinks({ headwords }: Lexicon): Link[] {
@@ -114,16 +121,13 @@ function listOwnLinks({ headwords }: Lexicon): Link[] {
   );
 }
 
-/** Keeps the `links` between words that share a stem, except opposites such as feliz and infeliz. */
-function findFamily({ terms }: Corpus, links: SparseMatrix): SparseMatrix {
-  const words = terms.map((lemma) => ({ lemma, stems: listStems(lemma) }));
-  const family = links.map((_, row, column) => {
-    const first = words[row];
-    const second = words[column];
-    const isFamily = first && second && first !== second && sharesStem(first, second);
-    return isFamily && !differsByNegativePrefix(first.lemma, second.lemma) ? 1 : 0;
+/** Lets "gíria para dinheiro" find the slang among the words for money. */
+function listSlangLinks({ headwords }: Lexicon): Link[] {
+  return [...headwords.values()].flatMap(({ lemma, senses }): Link[] => {
+    const position = senses.findIndex(({ labels }) => labels.includes("slang"));
+    const sense = senses[position];
+    return sense ? [[lemma, "gíria", getSenseWeight(sense, position)]] : [];
   });
-  return addReverseLinks(family).map(() => 1);
 }
 
 export function collectLinkEvidence(
@@ -135,10 +139,15 @@ export function collectLinkEvidence(
   const synonyms = buildThesaurus(lexicon, corpus, "synonyms");
   const listedWords = buildLinkMatrix(corpus, listOwnLinks(lexicon));
   const listingEntries = listedWords.transpose();
-  const derivations = buildLinkMatrix(
+  const loose = SparseMatrix.sum(shape, [
+    [meanings, 1],
+    [synonyms, 1],
+  ]);
+  const derivational = buildLinkMatrix(
     corpus,
     lexicon.derivations.map(({ base, derived }): Link => [base, derived, 1]),
     listTripleLinks(lexicon, /^(?!SINONIMO|ANTONIMO|HIPERONIMO)/),
+    listOwnLinks(lexicon),
   );
   return {
     synonyms,
@@ -146,15 +155,8 @@ export function collectLinkEvidence(
     broaderWords: buildLinkMatrix(corpus, listTripleLinks(lexicon, /^HIPERONIMO/))
       .transpose()
       .map((votes) => saturate(votes, MIDPOINT_VOTES.broaderWords)),
-    family: findFamily(
-      corpus,
-      SparseMatrix.sum(shape, [
-        [meanings, 1],
-        [synonyms, 1],
-        [listedWords, 1],
-        [derivations, 1],
-      ]),
-    ),
+    family: addReverseLinks(findFamilyLinks(corpus.terms, { derivational, loose })),
+    registers: buildLinkMatrix(corpus, listSlangLinks(lexicon)),
     listingEntries,
     siblings: SparseMatrix.fromRows(shape, (word, { addRow }) =>
       listingEntries.forEachInRow(word, (entry) => addRow(listedWords, entry, 1)),

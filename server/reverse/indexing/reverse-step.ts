@@ -1,6 +1,7 @@
 import { sql } from "kysely";
 
 import type { RankingStep } from "../../lexicon/ranking/ranking-step";
+import { isFigurative } from "../../lexicon/relations/sense-nodes";
 import { stageTable } from "../../lexicon/storage/stage-table";
 import { type Corpus, loadCorpus } from "./corpus";
 import { collectLinkEvidence } from "./link-evidence";
@@ -8,19 +9,20 @@ import { listTermRows, roundWeight } from "./term-rows";
 import { collectTextEvidence } from "./text-evidence";
 
 function* listSenseRows(corpus: Corpus) {
-  for (const { definitionId, terms, weight, isFigurative } of corpus.definitions) {
+  for (const { sense, terms, weight, isSuspect } of corpus.definitions) {
     yield {
-      definition_id: definitionId,
+      definition_id: sense.definitionId,
       terms: terms.map((term) => corpus.terms[term] ?? ""),
       weight: roundWeight(weight),
-      is_figurative: isFigurative,
+      is_figurative: isFigurative(sense),
+      is_suspect: isSuspect,
     };
   }
 }
 
 export const reverseStep: RankingStep = {
   name: "reverse index",
-  version: 1,
+  version: 2,
   stageTables: async (lexicon, connection) => {
     const corpus = await loadCorpus(lexicon, connection.database);
     const texts = collectTextEvidence(corpus);
@@ -29,7 +31,7 @@ export const reverseStep: RankingStep = {
       await stageTable(connection, {
         table: "reverse_senses",
         keyColumns: ["definition_id"],
-        valueColumns: ["terms", "weight", "is_figurative"],
+        valueColumns: ["terms", "weight", "is_figurative", "is_suspect"],
         rows: listSenseRows(corpus),
         scope: sql`exists (select from definitions where id = definition_id and source <> 'member')`,
       }),

@@ -28,6 +28,14 @@ const MIN_COOCCURRENCE_COUNT = 2;
 const MAX_COOCCURRENCES = 40;
 const MIDPOINTS = { meaning: 1, cooccurrenceCount: 2, mutualInformation: 2 };
 
+function limitToOne(value: number): number {
+  return Math.min(value, 1);
+}
+
+function listNeutralDefinitions({ definitions }: Corpus): WordText[] {
+  return definitions.filter(({ isPrejudiced }) => !isPrejudiced);
+}
+
 function buildTextMatrix({ terms }: Corpus, texts: WordText[]): SparseMatrix {
   return SparseMatrix.fromEntries({ rowCount: terms.length, columnCount: terms.length }, (add) => {
     for (const text of texts) {
@@ -38,7 +46,11 @@ function buildTextMatrix({ terms }: Corpus, texts: WordText[]): SparseMatrix {
 
 /** Measures by pointwise mutual information how much more often than by chance two terms share a text. */
 function measureCooccurrences(corpus: Corpus): SparseMatrix {
-  const wordTexts = [...corpus.definitions, ...corpus.historicalDefinitions, ...corpus.examples];
+  const wordTexts = [
+    ...listNeutralDefinitions(corpus),
+    ...corpus.historicalDefinitions,
+    ...corpus.examples,
+  ];
   const texts = [...wordTexts.map(({ terms }) => terms), ...corpus.sentences];
   const termCount = corpus.terms.length;
   const termsByText = SparseMatrix.fromRows(
@@ -70,7 +82,7 @@ function findKeyTerms(corpus: Corpus, rarities: Float64Array): SparseMatrix {
   return SparseMatrix.fromEntries(
     { rowCount: rarities.length, columnCount: rarities.length },
     (add) => {
-      for (const { word, terms, weight } of corpus.definitions) {
+      for (const { word, terms, weight } of listNeutralDefinitions(corpus)) {
         const totalMass = terms.reduce((sum, term) => sum + getMass(term), 0);
         for (const term of terms) {
           const share = (weight * getMass(term)) / totalMass;
@@ -83,17 +95,13 @@ function findKeyTerms(corpus: Corpus, rarities: Float64Array): SparseMatrix {
   ).map(limitToOne);
 }
 
-function limitToOne(value: number): number {
-  return Math.min(value, 1);
-}
-
 export function collectTextEvidence(corpus: Corpus): TextEvidence {
   const definitions = buildTextMatrix(corpus, corpus.definitions);
   const historicalDefinitions = buildTextMatrix(corpus, corpus.historicalDefinitions).map(
     limitToOne,
   );
   const meanings = SparseMatrix.sum(definitions.shape, [
-    [definitions, 1],
+    [buildTextMatrix(corpus, listNeutralDefinitions(corpus)), 1],
     [historicalDefinitions, HISTORICAL_MEANING_WEIGHT],
   ]).map((weight) => saturate(weight, MIDPOINTS.meaning));
   const usageCounts = definitions.transpose().sumRows(() => 1);

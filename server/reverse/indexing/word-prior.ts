@@ -13,12 +13,13 @@ const PRIOR_WEIGHTS = {
 };
 
 /** Keeps the commonest words, which every penalty applies to, within reach. */
-const MIN_PRIOR = -8;
+const MIN_PRIOR = -7.5;
 
 /** Per million words. */
 const UNLISTED_FREQUENCY = 0.1;
 const FAMILIAR_FREQUENCY = 10;
 const FAMILIAR_USAGE_COUNT = 15;
+const CONTEXT_SIZE_SMOOTHING = 4;
 
 export type WordStatistics = {
   /** The number of words whose definitions use the word. */
@@ -39,7 +40,7 @@ export function getWordPrior(
       PRIOR_WEIGHTS.excessFrequency * Math.log(Math.max(frequency / FAMILIAR_FREQUENCY, 1)) +
       PRIOR_WEIGHTS.usage * Math.log1p(Math.min(usageCount, FAMILIAR_USAGE_COUNT)) +
       PRIOR_WEIGHTS.excessUsage * Math.log(Math.max(usageCount / FAMILIAR_USAGE_COUNT, 1)) +
-      PRIOR_WEIGHTS.contextSize * Math.log1p(contextSize) +
+      PRIOR_WEIGHTS.contextSize * Math.log(contextSize + CONTEXT_SIZE_SMOOTHING) +
       PRIOR_WEIGHTS.senseCount * Math.log(senses.length) +
       PRIOR_WEIGHTS.lowPriority * Number(isLowPriority) +
       PRIOR_WEIGHTS.phrase * Number(lemma.includes(" ")),
