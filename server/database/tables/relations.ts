@@ -13,6 +13,8 @@ export type ThesaurusRelation = {
   class: WordClass;
   /** The sense of the headword that the relation belongs to, if known. */
   definitionId: string | null;
+  /** The sense of the target that the relation rests on, if known. */
+  targetDefinitionId?: string;
   labels: Label[];
 };
 

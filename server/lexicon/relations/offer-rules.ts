@@ -1,9 +1,12 @@
 import type { FormAnalysis } from "../../../contract/grammar";
+import { normalizeText } from "../../../contract/text";
+import { measureSpellingDistance } from "../../portuguese/spelling-distance";
 import type { Evidence } from "./evidence";
 import { isInsult } from "./prejudice";
 import type { WordNode } from "./word-graph";
 
 const DIMINUTIVE = /^(.{3,}?)(?:qu|gu|c|z)?inh[oa]$/;
+const MAX_SPELLING_DISTANCE = 1;
 
 /** The noun canto is a word of its own; the adjective cantado is only a participle of cantar. */
 function isPlainInflection({ verbCell }: FormAnalysis, target: WordNode): boolean {
@@ -27,6 +30,16 @@ export function isInflectionOf(word: WordNode, target: WordNode): boolean {
       ({ form, analyses }) =>
         form === target.lemma && analyses.some((analysis) => isPlainInflection(analysis, target)),
     )
+  );
+}
+
+/** Samear is a rare spelling of semear, not another word for it. */
+export function isRareSpelling(word: WordNode, target: WordNode): boolean {
+  return (
+    target.frequency === 0 &&
+    Math.abs(word.lemma.length - target.lemma.length) <= MAX_SPELLING_DISTANCE &&
+    measureSpellingDistance(normalizeText(word.lemma), normalizeText(target.lemma)) <=
+      MAX_SPELLING_DISTANCE
   );
 }
 

@@ -61,6 +61,12 @@ export function hasSensitiveText({ text }: SenseText): boolean {
   return matchesText(SENSITIVE_TEXT, text) || containsOffensiveWord(text);
 }
 
+/** Tells whether `sense` is pejorative without being offensive, vulgar, sexual or about a group. */
+export function isMildInsult(sense: Sense): boolean {
+  const otherLabels = sense.labels.filter((label) => label !== "pejorative");
+  return isInsult(sense) && !isInsult({ labels: otherLabels }) && !hasSensitiveText(sense);
+}
+
 /** Tells whether a word names people by origin, religion, gender, sexuality, age or disability. */
 export function namesGroup(lemma: string, mainSense: SenseText): boolean {
   return (

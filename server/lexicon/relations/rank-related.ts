@@ -1,3 +1,4 @@
+import countBy from "lodash/countBy";
 import partition from "lodash/partition";
 import sortBy from "lodash/sortBy";
 
@@ -7,39 +8,39 @@ import type { RelatedRelation } from "../../database/tables/relations";
 import type { Candidate } from "./evidence";
 import { FILLER_WORDS, VAGUE_WORDS } from "./filler-words";
 import { DISTANT_RELATIVE_WEIGHTS, MIN_SIMILARITY } from "./list-candidates";
-import { isInflectionOf } from "./offer-rules";
+import { isInflectionOf, isRareSpelling } from "./offer-rules";
 import { classifyRelated } from "./related-kinds";
+import { measureDeficit, type ScoredCandidate } from "./related-thresholds";
 import { scoreRelated } from "./scores";
 import type { WordNode } from "./word-graph";
 
-/** `deficit` is how far `score` is below the `minScore` of `kind`. */
-type RankedCandidate = Candidate & { kind: RelatedKind; score: number; deficit: number };
+type RankedCandidate = ScoredCandidate & { deficit: number };
 
 /** For every kind, even as a fallback. */
 const MIN_SCORE = -0.8;
-/** "associated" needs the highest score, because the other kinds have evidence of their own. */
-const KIND_LIMITS: Record<RelatedKind, { minScore: number; maxCount: number }> = {
-  family: { minScore: 0.5, maxCount: 14 },
-  broader: { minScore: -0.5, maxCount: 3 },
-  narrower: { minScore: 0.6, maxCount: 16 },
-  part: { minScore: -0.5, maxCount: 14 },
-  whole: { minScore: 0, maxCount: 4 },
-  collective: { minScore: -0.5, maxCount: 4 },
-  associated: { minScore: 1.2, maxCount: 28 },
-  expression: { minScore: -0.5, maxCount: 10 },
+const MAX_COUNTS: Record<RelatedKind, number> = {
+  family: 14,
+  broader: 3,
+  narrower: 16,
+  part: 14,
+  whole: 4,
+  collective: 4,
+  associated: 28,
+  expression: 10,
 };
 
-/** A word with fewer than `count` related words also takes those within `maxDeficit` of `minScore`. */
-const FALLBACKS = {
-  common: { count: 10, maxDeficit: 1.1 },
-  rare: { count: 4, maxDeficit: 0.5 },
-};
-/** A near-synonym that missed the Synonyms tab is only a fallback, whatever its score. */
-const NEAR_SYNONYM_DEFICIT = 0.7;
+/** The largest deficits at which a candidate is still plausible, and still usable as a fallback. */
+const MAX_PLAUSIBLE_DEFICIT = 0.9;
+const MAX_FALLBACK_DEFICIT = 1.7;
+const MIN_STRONG_COUNT_TO_EXTEND = 4;
+/** A word with fewer related words than this also takes its best candidates with a deficit. */
+const MIN_COUNTS = { common: 10, rare: 2 };
 /** Per million words. */
-const MIN_COMMON_FREQUENCY = 3;
+const MIN_COMMON_FREQUENCY = 5;
+/** A short stem may belong to two families: recanto and canção are both relatives of canto. */
+const MIN_AMBIGUOUS_RELATIVE_SIMILARITY = 0.07;
 
-/** For a target of another class than the word's. Nouns make the best chips. */
+/** Lowers the rank of a target of another class than the word's. Nouns make the best chips. */
 const CLASS_PENALTIES: Partial<Record<WordClass, number>> = {
   verbo: 0.2,
   adjetivo: 0.6,
@@ -53,9 +54,12 @@ function scoreCandidate(word: WordNode, candidate: Candidate): number {
   if (candidate.evidence.vetted) {
     return Number.MAX_VALUE;
   }
-  const { mainClass, category } = candidate.target;
-  const classPenalty = mainClass === word.mainClass ? 0 : (CLASS_PENALTIES[mainClass] ?? 0);
-  return scoreRelated(word, candidate) - classPenalty - (category === "group" ? GROUP_PENALTY : 0);
+  const groupPenalty = candidate.target.category === "group" ? GROUP_PENALTY : 0;
+  return scoreRelated(word, candidate) - groupPenalty;
+}
+
+function getSortScore(word: WordNode, { target: { mainClass }, score }: ScoredCandidate): number {
+  return mainClass === word.mainClass ? score : score - (CLASS_PENALTIES[mainClass] ?? 0);
 }
 
 function agreesInMeaning(kind: RelatedKind, { target, evidence }: Candidate): boolean {
@@ -64,7 +68,11 @@ function agreesInMeaning(kind: RelatedKind, { target, evidence }: Candidate): bo
     vettedInReverse === 1 || family >= DISTANT_RELATIVE_WEIGHTS.unambiguous || mentions === 1;
   const isKnownCompound =
     compound === 1 && (kind === "expression" || target.frequency > 0 || target.isVetted);
-  return isStated || isKnownCompound || similarity >= MIN_SIMILARITY;
+  const minSimilarity =
+    family === DISTANT_RELATIVE_WEIGHTS.ambiguous
+      ? MIN_AMBIGUOUS_RELATIVE_SIMILARITY
+      : MIN_SIMILARITY;
+  return isStated || isKnownCompound || similarity >= minSimilarity;
 }
 
 function isAcceptable(word: WordNode, candidate: Candidate, kind: RelatedKind): boolean {
@@ -73,36 +81,26 @@ function isAcceptable(word: WordNode, candidate: Candidate, kind: RelatedKind): 
   if (kind !== "family" && excludedLemmas.has(target.lemma)) {
     return false;
   }
-  return (
-    Boolean(evidence.vetted) || (agreesInMeaning(kind, candidate) && !isInflectionOf(word, target))
-  );
+  if (evidence.vetted) {
+    return true;
+  }
+  const isVariant =
+    isInflectionOf(word, target) ||
+    (target.mainClass === word.mainClass && isRareSpelling(word, target));
+  return !isVariant && agreesInMeaning(kind, candidate);
 }
 
-function isNearSynonym(word: WordNode, { target, evidence }: Candidate): boolean {
-  const {
-    vetted,
-    synonymVotes = 0,
-    definedAs,
-    defines,
-    listedSynonym,
-    sharedSynonymLists,
-  } = evidence;
-  const hasSynonymEvidence =
-    synonymVotes > 1 || Boolean(definedAs || defines || listedSynonym || sharedSynonymLists);
-  return !vetted && hasSynonymEvidence && target.mainClass === word.mainClass;
-}
-
-/** Keeps the first `maxCount` of each kind, and all the vetted ones. */
+/** Keeps the first MAX_COUNTS of each kind, and all the vetted ones. */
 function limitKinds(items: RankedCandidate[]): RankedCandidate[] {
   const countsByKind = new Map<RelatedKind, number>();
   return items.filter(({ kind, evidence }) => {
     const count = (countsByKind.get(kind) ?? 0) + 1;
     countsByKind.set(kind, count);
-    return count <= KIND_LIMITS[kind].maxCount || evidence.vetted;
+    return count <= MAX_COUNTS[kind] || evidence.vetted;
   });
 }
 
-/** Returns undefined if `candidate` is unacceptable or scores more than `maxDeficit` too low. */
+/** Returns undefined if `candidate` is unacceptable or its deficit exceeds `maxDeficit`. */
 function evaluateCandidate(
   word: WordNode,
   candidate: Candidate,
@@ -112,27 +110,48 @@ function evaluateCandidate(
   if (score < MIN_SCORE) {
     return undefined;
   }
+  const { target, evidence } = candidate;
   const kind = classifyRelated(word, candidate);
-  const minDeficit =
-    kind === "associated" && isNearSynonym(word, candidate) ? NEAR_SYNONYM_DEFICIT : 0;
-  const deficit = Math.max(KIND_LIMITS[kind].minScore - score, minDeficit);
+  const deficit = measureDeficit(word, { target, evidence, kind, score });
   if (deficit > maxDeficit || !isAcceptable(word, candidate, kind)) {
     return undefined;
   }
-  return { target: candidate.target, evidence: candidate.evidence, kind, score, deficit };
+  return { target, evidence, kind, score, deficit };
+}
+
+/** Plausible candidates extend only a group that the sources document well. */
+function listGroupExtensions(
+  strongItems: RankedCandidate[],
+  plausibleItems: RankedCandidate[],
+): RankedCandidate[] {
+  const countsByKind = countBy(strongItems, "kind");
+  return plausibleItems.filter(
+    ({ kind }) => (countsByKind[kind] ?? 0) >= MIN_STRONG_COUNT_TO_EXTEND,
+  );
+}
+
+function chooseItems(bestFirst: RankedCandidate[], minCount: number): RankedCandidate[] {
+  const [strongItems, otherItems] = partition(bestFirst, ({ deficit }) => deficit <= 0);
+  const weakItems = sortBy(otherItems, "deficit");
+  const plausibleItems = weakItems.filter(({ deficit }) => deficit <= MAX_PLAUSIBLE_DEFICIT);
+  const items = limitKinds([...strongItems, ...listGroupExtensions(strongItems, plausibleItems)]);
+  if (items.length >= minCount) {
+    return items;
+  }
+  // The sources say little about a word with so few candidates, and its weakest ones are noise.
+  const fallbackItems = bestFirst.length < minCount ? plausibleItems : weakItems;
+  return limitKinds([...strongItems, ...fallbackItems]).slice(0, minCount);
 }
 
 /** Ranks the related words of `word` across kinds: the vetted ones as written, then the best others. */
 export function rankRelated(word: WordNode, candidates: Candidate[]): RelatedRelation[] {
-  const { count, maxDeficit } =
-    word.frequency >= MIN_COMMON_FREQUENCY ? FALLBACKS.common : FALLBACKS.rare;
+  const isCommon = word.frequency >= MIN_COMMON_FREQUENCY;
+  const maxDeficit = isCommon ? MAX_FALLBACK_DEFICIT : MAX_PLAUSIBLE_DEFICIT;
   const bestFirst = candidates
     .map((candidate) => evaluateCandidate(word, candidate, maxDeficit))
     .filter((item) => item !== undefined)
-    .sort((first, second) => second.score - first.score);
-  const [strongItems, weakItems] = partition(bestFirst, ({ deficit }) => deficit <= 0);
-  const chosenItems = limitKinds([...strongItems, ...sortBy(weakItems, "deficit")]);
-  return chosenItems
-    .filter(({ deficit }, index) => deficit <= 0 || index < count)
-    .map(({ target, kind }) => ({ id: target.lemma, kind }));
+    .sort((first, second) => getSortScore(word, second) - getSortScore(word, first));
+  return chooseItems(bestFirst, isCommon ? MIN_COUNTS.common : MIN_COUNTS.rare).map(
+    ({ target, kind }) => ({ id: target.lemma, kind }),
+  );
 }

@@ -1,10 +1,9 @@
-import { normalizeText } from "../../../contract/text";
 import type { ThesaurusKind, ThesaurusRelation } from "../../database/tables/relations";
-import { measureSpellingDistance } from "../../portuguese/spelling-distance";
 import type { Candidate, Evidence } from "./evidence";
-import { isInflectionOf } from "./offer-rules";
+import { isInflectionOf, isRareSpelling } from "./offer-rules";
 import { type CandidateScorer, scoreAntonym, scoreSynonym } from "./scores";
-import { findLinkedSense, findSharedClass, listUsageLabels } from "./thesaurus-senses";
+import { findTargetSense } from "./target-sense";
+import { findLinkedSense, findSharedClass, removeTopicLabels } from "./thesaurus-senses";
 import { findVettedLink } from "./vetted-links";
 import type { WordNode } from "./word-graph";
 
@@ -45,7 +44,6 @@ const RULES: Record<ThesaurusKind, ThesaurusRules> = {
 
 /** For a word with an own entry, which already lists the words that matter. */
 const MIN_SUPPLEMENT_SCORE = -0.5;
-const MAX_SPELLING_DISTANCE = 1;
 
 function isEligible(word: WordNode, { target, evidence }: Candidate, kind: ThesaurusKind): boolean {
   const { isStated, votesSignal } = RULES[kind];
@@ -65,16 +63,6 @@ function getMinScore(word: WordNode, kind: ThesaurusKind, index: number): number
   // Most words have a synonym, but only among adjectives do most have an antonym.
   const isExpected = kind === "synonym" || word.mainClass === "adjetivo";
   return index === 0 && isExpected ? RULES[kind].minFallbackScore : RULES[kind].minScore;
-}
-
-/** Samear is a rare spelling of semear, not another word for it. */
-function isRareSpelling(word: WordNode, target: WordNode): boolean {
-  return (
-    target.frequency === 0 &&
-    Math.abs(word.lemma.length - target.lemma.length) <= MAX_SPELLING_DISTANCE &&
-    measureSpellingDistance(normalizeText(word.lemma), normalizeText(target.lemma)) <=
-      MAX_SPELLING_DISTANCE
-  );
 }
 
 function chooseUnvettedTargets(
@@ -100,13 +88,17 @@ function chooseUnvettedTargets(
 }
 
 function createRelation(word: WordNode, target: WordNode, kind: ThesaurusKind): ThesaurusRelation {
-  const sense = findLinkedSense(word, target, kind);
+  const linkedSense = findLinkedSense(word, target, kind);
+  const targetSense = findTargetSense({ word, linkedSense, target, kind });
+  // The target's own gloss completes a main sense such as "O mesmo que X." with the meaning of X.
+  const isMainReference = targetSense === target.mainSense && targetSense.reference !== null;
   return {
     id: target.lemma,
     kind,
-    class: sense?.class ?? findSharedClass(word, target) ?? word.mainClass,
-    definitionId: sense?.definitionId ?? null,
-    labels: listUsageLabels(word, target, kind),
+    class: linkedSense?.sense.class ?? findSharedClass(word, target) ?? word.mainClass,
+    definitionId: linkedSense?.sense.definitionId ?? null,
+    targetDefinitionId: isMainReference ? undefined : targetSense?.definitionId,
+    labels: removeTopicLabels((targetSense ?? target.mainSense).labels),
   };
 }
 

@@ -2,12 +2,13 @@ import type { RelatedKind } from "../../../contract/words";
 import type { Candidate } from "./evidence";
 import { findVettedLink } from "./vetted-links";
 import type { WordNode } from "./word-graph";
-import { sharesStem } from "./word-stems";
+import { sharesInitialLetters, sharesStem } from "./word-stems";
 
 /** Fewer of ptlkb's resources than this often confuse a part with a kind or a material. */
 const MIN_PART_VOTES = 2;
 /** Words this alike in meaning do not share a stem by chance. */
 const MIN_FAMILY_SIMILARITY = 0.05;
+const MIN_INITIAL_LETTERS_SIMILARITY = 0.1;
 
 function isVettedKindOf(word: WordNode, parent: WordNode): boolean {
   return findVettedLink(word, parent)?.kind === "broader";
@@ -17,7 +18,7 @@ function isVettedKindOf(word: WordNode, parent: WordNode): boolean {
 function isKindOf(word: WordNode, parent: WordNode, votes = 0): boolean {
   const genus = word.senses[0]?.genus;
   if (genus === parent) {
-    return votes > 0 || word.mainClass === "substantivo";
+    return word.mainClass === parent.mainClass && (votes > 0 || word.mainClass === "substantivo");
   }
   return genus !== undefined && votes > 0 && isVettedKindOf(genus, parent);
 }
@@ -35,7 +36,8 @@ function isRelative(word: WordNode, { target, evidence }: Candidate): boolean {
   return (
     family !== undefined ||
     (compound !== undefined && !word.lemma.includes(" ")) ||
-    (similarity >= MIN_FAMILY_SIMILARITY && sharesStem(word, target))
+    (similarity >= MIN_FAMILY_SIMILARITY && sharesStem(word, target)) ||
+    (similarity >= MIN_INITIAL_LETTERS_SIMILARITY && sharesInitialLetters(word.lemma, target.lemma))
   );
 }
 

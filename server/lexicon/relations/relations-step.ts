@@ -21,7 +21,7 @@ function* listRelationRows(lexicon: Lexicon) {
 
 export const relationsStep: RankingStep = {
   name: "relations",
-  version: 8,
+  version: 9,
   stageTables: async (lexicon, connection) => [
     await stageTable(connection, {
       table: "word_relations",

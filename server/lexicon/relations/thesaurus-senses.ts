@@ -3,7 +3,6 @@ import sumBy from "lodash/sumBy";
 import type { WordClass } from "../../../contract/grammar";
 import { type Label, TOPIC_LABELS } from "../../../contract/labels";
 import type { ThesaurusKind } from "../../database/tables/relations";
-import type { Sense } from "../model/lexicon";
 import type { SenseNode, WordNode } from "./word-graph";
 
 /** A sense is chosen only if it fits this many times better than every other. */
@@ -18,7 +17,7 @@ export function findSharedClass(word: WordNode, target: WordNode): WordClass | u
   return word.classes.find((wordClass) => target.classes.includes(wordClass));
 }
 
-function statesLink(
+export function statesLink(
   { sense, equivalents, opposite }: SenseNode,
   target: WordNode,
   kind: ThesaurusKind,
@@ -72,16 +71,10 @@ export function findLinkedSense(
   word: WordNode,
   target: WordNode,
   kind: ThesaurusKind,
-): Sense | undefined {
-  return (findStatingSense(word, target, kind) ?? findBestFittingSense(word, target, kind))?.sense;
+): SenseNode | undefined {
+  return findStatingSense(word, target, kind) ?? findBestFittingSense(word, target, kind);
 }
 
 export function removeTopicLabels(labels: Label[]): Label[] {
   return labels.filter((label) => !TOPICS.has(label));
-}
-
-/** Lists the register and region of `target` as a synonym or antonym of `word`: gato is slang for bonito. */
-export function listUsageLabels(word: WordNode, target: WordNode, kind: ThesaurusKind): Label[] {
-  const { labels } = findStatingSense(target, word, kind)?.sense ?? target.mainSense;
-  return removeTopicLabels(labels);
 }

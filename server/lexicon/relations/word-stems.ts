@@ -5,11 +5,15 @@ const MIN_STEM_LENGTH = 3;
 const MAX_ROOT_WORD_LENGTH = 5;
 /** This many first letters make a stem whatever follows them: genufletir and genuflexão. */
 const LONG_STEM_LENGTH = 6;
+/** The number of letters, after any long prefix, that `sharesInitialLetters` compares. */
+const INITIAL_LETTER_COUNT = 5;
+/** A shorter prefix is too often part of the stem: es-paço. */
+const MIN_LONG_PREFIX_LENGTH = 3;
 
 /** Affixes are written without accents. */
 const PREFIXES = parseWordList(`
   a ad ante anti auto bi co com con contra de des dis em en entre es ex extra hidro hiper i im in inter
-  micro mini multi per pos pre pro re semi sob sobre sub super tele trans tri ultra
+  intra micro mini multi per pos pre pro re semi sob sobre sub super tele trans tri ultra
 `);
 const INNER_SUFFIXES = parseWordList(`
   abil ibil ac ach aci acion ad ag al alh am an anc ar arr at ativ az e ec ed eg ej eir el ent er
@@ -22,6 +26,13 @@ const FINAL_SUFFIXES = parseWordList(`
 `);
 const SUFFIX_CHAIN = new RegExp(
   `^(?:(?:${INNER_SUFFIXES.join("|")}){0,2}[aeio]?(?:${FINAL_SUFFIXES.join("|")}))?$`,
+);
+const LONG_PREFIXES = PREFIXES.filter(({ length }) => length >= MIN_LONG_PREFIX_LENGTH)
+  .sort((first, second) => second.length - first.length)
+  .join("|");
+/** Matches only a lemma of one word. */
+const INITIAL_LETTERS = new RegExp(
+  `^(?:${LONG_PREFIXES}|(?!${LONG_PREFIXES}))[a-z]{${INITIAL_LETTER_COUNT}}(?=[a-z]*$)`,
 );
 
 /** Sounds that alternate within a family: decidir and decisão, chuva and chover. */
@@ -111,5 +122,14 @@ export function sharesStem(first: StemmedWord, second: StemmedWord): boolean {
   const hasRootWord = Math.min(first.lemma.length, second.lemma.length) <= MAX_ROOT_WORD_LENGTH;
   return first.stems.some(
     (stem) => (hasRootWord || stem.length > MIN_STEM_LENGTH) && second.stems.includes(stem),
+  );
+}
+
+/** Catches the relatives whose suffix is unknown: espacial and espaçonave. Weaker than `sharesStem`. */
+export function sharesInitialLetters(firstLemma: string, secondLemma: string): boolean {
+  const initialLetters = INITIAL_LETTERS.exec(normalizeText(firstLemma))?.[0];
+  return (
+    initialLetters !== undefined &&
+    initialLetters === INITIAL_LETTERS.exec(normalizeText(secondLemma))?.[0]
   );
 }

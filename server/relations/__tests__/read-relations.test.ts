@@ -18,6 +18,26 @@ const ENTRIES = [
   createOwnEntry("mel", "Líquido doce e dourado."),
   createOwnEntry("cera", "Massa mole dos favos."),
   createOwnEntry("xereta", "Quem se mete em tudo."),
+  createOwnEntry("dinheiro", "Meio de pagamento.", {
+    sense: { synonyms: ["prata", "cobre", "capital"] },
+  }),
+  createOwnEntry("prata", "Metal branco.", {
+    senses: {
+      money: { class: "s.f.", text: "Dinheiro vivo.", example: "Cadê a prata?", labels: ["slang"] },
+    },
+  }),
+  createOwnEntry("cobre", "Metal avermelhado.", {
+    senses: { money: { class: "s.m.", text: "Dinheiro miúdo.", example: "Gastou o cobre." } },
+  }),
+  createOwnEntry("capital", "Sede do governo.", {
+    senses: {
+      money: {
+        class: "s.m.",
+        text: `Dinheiro${" que rende".repeat(16)}.`,
+        example: "Falta capital.",
+      },
+    },
+  }),
 ];
 
 let server: TestServer;
@@ -30,6 +50,11 @@ afterAll(() => server.close());
 async function hideDefinition(wordId: string, index: number) {
   const { definitions } = await getEntry(server, wordId);
   await moderateDefinition(server, definitions[index]!.id, "hide");
+}
+
+async function findSynonym(wordId: string, synonymId: string) {
+  const { synonyms } = await getEntry(server, wordId);
+  return synonyms.find(({ id }) => id === synonymId);
 }
 
 test("describes each related word", async () => {
@@ -53,4 +78,21 @@ test("omits a word whose last definition was hidden", async () => {
 test("omits the synonyms of a hidden sense", async () => {
   await hideDefinition("abelha", 1);
   expect(await getRelationKinds(server, "abelha")).not.toHaveProperty("xereta");
+});
+
+test("describes a synonym by the sense that the link rests on", async () => {
+  expect(await findSynonym("dinheiro", "prata")).toMatchObject({
+    gloss: "Dinheiro vivo.",
+    gender: "feminine",
+    isSlang: true,
+  });
+});
+
+test("truncates a long sense of a synonym at a word boundary", async () => {
+  expect((await findSynonym("dinheiro", "capital"))?.gloss).toMatch(/^Dinheiro .* rende…$/);
+});
+
+test("omits a synonym whose own linked sense was hidden", async () => {
+  await hideDefinition("cobre", 1);
+  expect(await findSynonym("dinheiro", "cobre")).toBeUndefined();
 });

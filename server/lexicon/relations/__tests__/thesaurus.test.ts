@@ -19,6 +19,27 @@ const OWN_ENTRIES = [
       },
     },
   }),
+  createOwnEntry("bobo", "Quem acredita em tudo.", { sense: { synonyms: ["pato", "jumento"] } }),
+  createOwnEntry("pato", "Ave de bico chato.", {
+    senses: {
+      fool: {
+        class: "s.m.",
+        text: "Bobo fácil de enganar.",
+        example: "Que pato!",
+        labels: ["pejorative"],
+      },
+    },
+  }),
+  createOwnEntry("jumento", "Animal de carga.", {
+    senses: {
+      fool: {
+        class: "s.m.",
+        text: "Bobo e grosseiro.",
+        example: "Seu jumento!",
+        labels: ["offensive"],
+      },
+    },
+  }),
 ];
 
 const RECORDS = [
@@ -85,11 +106,23 @@ test("marks the register of a synonym", async () => {
   expect(await findSynonym("quente", "cálido")).toMatchObject({ labels: ["literary"] });
 });
 
-test("takes the class and register from the sense in which a word is a synonym", async () => {
+test("takes the gloss, class and register from the sense in which a word is a synonym", async () => {
   expect(await findSynonym("bonito", "gato")).toMatchObject({
+    gloss: "Bonito.",
     class: "adjetivo",
     labels: ["slang"],
   });
+});
+
+test("glosses a synonym with a pejorative sense of an own entry", async () => {
+  expect(await findSynonym("bobo", "pato")).toMatchObject({
+    gloss: "Bobo fácil de enganar.",
+    labels: ["pejorative"],
+  });
+});
+
+test("does not gloss a synonym with an offensive sense", async () => {
+  expect(await findSynonym("bobo", "jumento")).toMatchObject({ gloss: "Animal de carga." });
 });
 
 test("adds no synonym to an own entry that only ptlkb supports", async () => {

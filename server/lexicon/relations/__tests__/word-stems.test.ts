@@ -1,4 +1,9 @@
-import { differsByNegativePrefix, listStems, sharesStem } from "../word-stems";
+import {
+  differsByNegativePrefix,
+  listStems,
+  sharesInitialLetters,
+  sharesStem,
+} from "../word-stems";
 
 function haveCommonStem(first: string, second: string): boolean {
   return sharesStem(
@@ -35,4 +40,13 @@ test.each([
   ["feliz", "feliz", false],
 ])("differsByNegativePrefix(%s, %s) is %s", (first, second, expected) => {
   expect(differsByNegativePrefix(first, second)).toBe(expected);
+});
+
+test.each([
+  ["espacial", "espaçonave", true],
+  ["substituto", "substituição", true],
+  ["transferir", "transmitir", false],
+  ["campo", "campo aéreo", false],
+])("compares the initial letters of %s and %s after any prefix: %s", (first, second, expected) => {
+  expect(sharesInitialLetters(first, second)).toBe(expected);
 });
