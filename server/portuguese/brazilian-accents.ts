@@ -1,5 +1,7 @@
+import { applyRules, type ReplacementRule } from "./replacement-rules";
+
 /** Accents that Portugal uses, or that the 1990 agreement removed, and their replacements. */
-const ACCENT_RULES: [pattern: RegExp, replacement: string][] = [
+const ACCENT_RULES: ReplacementRule[] = [
   [/ó(?=[mn][aeiou])/g, "ô"],
   [/é(?=[mn][aeiou])/g, "ê"],
   [/(?<=[gq])ü/g, "u"],
@@ -15,5 +17,5 @@ export function applyBrazilianAccents(text: string): string {
   if (!AFFECTED_LETTER.test(text)) {
     return text;
   }
-  return ACCENT_RULES.reduce((result, rule) => result.replace(...rule), text);
+  return applyRules(text, ACCENT_RULES);
 }

@@ -1,3 +1,4 @@
+import type { ReplacementRule } from "./replacement-rules";
 import { buildWordPattern, parseWordMap } from "./word-list";
 
 /** Pairs that hold for both the noun and the adjective. */
@@ -47,7 +48,7 @@ export const INVARIABLE_ADJECTIVE = buildWordPattern(`
 `);
 
 /** The first match wins, and a word that matches none has one form for both genders. */
-export const FEMININE_RULES: [suffix: RegExp, replacement: string][] = [
+export const FEMININE_RULES: ReplacementRule[] = [
   [/campeão$/, "campeã"],
   [/ão$/, "ona"],
   [/o$/, "a"],

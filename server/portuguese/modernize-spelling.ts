@@ -1,9 +1,10 @@
 import { removeAccents } from "../../contract/text";
 import { applyBrazilianAccents } from "./brazilian-accents";
+import { applyRules, type ReplacementRule } from "./replacement-rules";
 import { EUROPEAN_RESPELLINGS, listSpellingVariants, OLD_RESPELLINGS } from "./spelling-variants";
 
 /** Changes since 1913 that hold for every word. */
-const UNCONDITIONAL_RULES: [pattern: RegExp, replacement: string][] = [
+const UNCONDITIONAL_RULES: ReplacementRule[] = [
   [/ph/g, "f"],
   [/(?<=[^cln-])h/g, ""],
   [/ch(?=[rnlt])/g, "c"],
@@ -24,7 +25,7 @@ const UNCONDITIONAL_RULES: [pattern: RegExp, replacement: string][] = [
 ];
 
 /** Changes that hold only if the result is a known word. */
-const CONDITIONAL_RULES: typeof OLD_RESPELLINGS = [
+const CONDITIONAL_RULES: ReplacementRule[] = [
   ...EUROPEAN_RESPELLINGS,
   ...OLD_RESPELLINGS,
   [/an(?=s?$)/, "a"],
@@ -39,9 +40,7 @@ export function modernizeSpelling(
   word: string,
   findSpellings: (accentFreeWord: string) => string[] | undefined,
 ): string {
-  const respelled = applyBrazilianAccents(
-    UNCONDITIONAL_RULES.reduce((result, rule) => result.replace(...rule), word),
-  );
+  const respelled = applyBrazilianAccents(applyRules(word, UNCONDITIONAL_RULES));
   const accentFreeWord = removeAccents(respelled);
   const spellings =
     findSpellings(accentFreeWord) ??

@@ -20,16 +20,12 @@ import {
   PLURAL_RULES,
   VARIABLE_HEADS,
 } from "./plural-rules";
+import { applyFirstRule } from "./replacement-rules";
 
 /** Excludes proper names, abbreviations and affixes. */
 const COMMON_WORDS = /^[\p{Ll}']+(?:[ -][\p{Ll}']+)*$/u;
 /** Its plural needs no accent: hífen, hifens. */
 const PAROXYTONE_IN_EN = /[áéíóúâêô](?:qu|[^aeiou]+)en$/;
-
-function applyFirstRule(word: string, rules: [RegExp, string][]): string | null {
-  const rule = rules.find(([suffix]) => suffix.test(word));
-  return rule ? word.replace(...rule) : null;
-}
 
 function pluralizeWord(word: string): string[] {
   const aoEndings = AO_PLURAL_ENDINGS.get(word);

@@ -1,13 +1,12 @@
 import { normalizeText } from "../../contract/text";
+import { applyRules, type ReplacementRule } from "./replacement-rules";
 import { getXRespelling } from "./x-sounds";
 
-type SoundRule = [pattern: RegExp, replacement: string];
-
 /** The text may lack its cedilla, so every c that could be ç counts as one. */
-const MISSING_CEDILLA_RULE: SoundRule = [/(?<=[^sx])c(?=[aou])/g, "s"];
+const MISSING_CEDILLA_RULE: ReplacementRule = [/(?<=[^sx])c(?=[aou])/g, "s"];
 
 /** Applied in order. Capitals stand for sounds, so that a later rule does not reread them. */
-const SOUND_RULES: SoundRule[] = [
+const SOUND_RULES: ReplacementRule[] = [
   [/ph/g, "f"],
   [/y/g, "i"],
   [/w/g, "u"],
@@ -42,12 +41,10 @@ const SOUND_RULES: SoundRule[] = [
 
 const EXACT_SOUND_RULES = SOUND_RULES.filter((rule) => rule !== MISSING_CEDILLA_RULE);
 
-function applySoundRules(text: string, rules: SoundRule[]): string {
+function applySoundRules(text: string, rules: ReplacementRule[]): string {
   const letters = normalizeText(text).replace(/[^a-z0-9]/g, "");
-  return rules.reduce(
-    (key, [pattern, replacement]) => key.replace(pattern, replacement),
-    letters.replace(/x(?=[aeiou])/g, () => getXRespelling(letters)),
-  );
+  const respelledLetters = letters.replace(/x(?=[aeiou])/g, () => getXRespelling(letters));
+  return applyRules(respelledLetters, rules);
 }
 
 /** Returns a key that is equal for spellings that sound alike in Brazil, whatever their accents. */

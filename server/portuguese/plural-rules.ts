@@ -1,3 +1,4 @@
+import type { ReplacementRule } from "./replacement-rules";
 import { buildSuffixPattern, buildWordPattern, parseWordList, parseWordMap } from "./word-list";
 
 export const IRREGULAR_PLURALS = parseWordMap(`
@@ -28,7 +29,7 @@ export const AO_PLURAL_ENDINGS = parseWordMap(`
 `);
 
 /** The first match wins, and a word that matches none has no known plural. */
-export const PLURAL_RULES: [suffix: RegExp, replacement: string][] = [
+export const PLURAL_RULES: ReplacementRule[] = [
   [/(?<=[áéíóúâêô].*)ão$/, "ãos"],
   [/ão$/, "ões"],
   [/[aeiouáéíóúâêôãn]$/, "$&s"],

@@ -1,9 +1,8 @@
+import { applyRules, type ReplacementRule } from "./replacement-rules";
 import { getXRespelling } from "./x-sounds";
 
-type SoundRule = readonly [pattern: RegExp, replacement: string];
-
 /** Applied in order. Capitals stand for sounds, so that a later rule does not reread them. */
-const SOUND_RULES: SoundRule[] = [
+const SOUND_RULES: ReplacementRule[] = [
   [/-s/g, "ss"],
   [/[áâà]/g, "a"],
   [/í/g, "i"],
@@ -43,8 +42,5 @@ const SOUND_RULES: SoundRule[] = [
  */
 export function transcribeEnding(ending: string, word: string): string {
   const respelledEnding = ending.replace(/x(?=[aeiou])/, getXRespelling(word)).replace(/^ou/, "o");
-  return SOUND_RULES.reduce(
-    (sound, [pattern, replacement]) => sound.replace(pattern, replacement),
-    respelledEnding,
-  );
+  return applyRules(respelledEnding, SOUND_RULES);
 }

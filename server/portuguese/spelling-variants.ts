@@ -1,7 +1,6 @@
 import type { FormAnalysis } from "../../contract/grammar";
 import { getSearchKey } from "../../contract/text";
-
-type Respelling = [pattern: RegExp, replacement: string];
+import type { ReplacementRule } from "./replacement-rules";
 
 /** Bounds the combinations for a long text in which many rules match. */
 const MAX_VARIANT_COUNT = 16;
@@ -9,7 +8,7 @@ const MAX_VARIANT_COUNT = 16;
 /** An acute accent where Brazil writes a circumflex: económico, bebé. */
 const EUROPEAN_ACCENT = /[éó](?:[mn][aeiou]|$)/;
 
-export const EUROPEAN_RESPELLINGS: Respelling[] = [
+export const EUROPEAN_RESPELLINGS: ReplacementRule[] = [
   [/mp(?=[ct])/g, "n"],
   [/(?<=[aeiou])[cp](?=t|c[ei]|cao|coes)/g, ""],
   [/^connosco$/, "conosco"],
@@ -24,7 +23,7 @@ export const EUROPEAN_RESPELLINGS: Respelling[] = [
   [/(?<=infe|confe|dete)(?=cao|coes|cio)/, "c"],
 ];
 
-export const OLD_RESPELLINGS: Respelling[] = [
+export const OLD_RESPELLINGS: ReplacementRule[] = [
   [/ph/g, "f"],
   [/([tr])h/g, "$1"],
   [/y/g, "i"],
@@ -39,7 +38,7 @@ export const OLD_RESPELLINGS: Respelling[] = [
 ];
 
 /** Lists the spellings that any combination of `respellings` gives, the most changed first. */
-export function listSpellingVariants(text: string, respellings: Respelling[]): string[] {
+export function listSpellingVariants(text: string, respellings: ReplacementRule[]): string[] {
   let variants = [text];
   for (const [pattern, replacement] of respellings) {
     const respelledVariants = variants.map((variant) => variant.replace(pattern, replacement));

@@ -1,4 +1,5 @@
 import { normalizeText } from "../../../contract/text";
+import { applyRules, type ReplacementRule } from "../../portuguese/replacement-rules";
 import { parseWordList } from "../../portuguese/word-list";
 
 const MIN_STEM_LENGTH = 3;
@@ -36,7 +37,7 @@ const INITIAL_LETTERS = new RegExp(
 );
 
 /** Sounds that alternate within a family: decidir and decisão, chuva and chover. */
-const STEM_ALTERNATIONS: [pattern: RegExp, replacement: string][] = [
+const STEM_ALTERNATIONS: ReplacementRule[] = [
   [/qu$|z$/, "c"],
   [/gu$|j$/, "g"],
   [/m$/, "n"],
@@ -46,7 +47,7 @@ const STEM_ALTERNATIONS: [pattern: RegExp, replacement: string][] = [
 ];
 
 /** The stem that the nouns and adjectives of a Latin verb take: receber gives recepção and receptor. */
-const VERB_ALTERNATIONS: [ending: RegExp, replacement: string][] = [
+const VERB_ALTERNATIONS: ReplacementRule[] = [
   [/ndir$|(?<=fe|re)nder$/, "s"],
   [/(?<=[ae])g[ei]r$/, "t"],
   [/(?<=[iu]n?)gu?ir$|(?<=[au])ir$/, "t"],
@@ -82,13 +83,6 @@ function removeSuffixes(word: string): string[] {
   return stems;
 }
 
-function neutralizeStem(stem: string): string {
-  return STEM_ALTERNATIONS.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    stem,
-  );
-}
-
 /**
  * Lists every stem that `lemma` could have. A shared stem only suggests a family (mar and marido
  * have one), so the caller must confirm it by meaning.
@@ -103,7 +97,7 @@ export function listStems(lemma: string): string[] {
   );
   const stems = [word, ...latinStems, ...removePrefixes(word)]
     .flatMap(removeSuffixes)
-    .map(neutralizeStem);
+    .map((stem) => applyRules(stem, STEM_ALTERNATIONS));
   const hasPrefix = PREFIXES.some((prefix) => prefix.length > 1 && word.startsWith(prefix));
   return [...new Set(hasPrefix ? stems : [...stems, word.slice(0, LONG_STEM_LENGTH)])];
 }

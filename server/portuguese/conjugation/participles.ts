@@ -1,8 +1,9 @@
+import { applyFirstRule, type ReplacementRule } from "../replacement-rules";
 import { parseWordMap } from "../word-list";
 import type { Cell, VerbForm } from "./paradigm";
 
 /** Families with no regular participle. */
-const IRREGULAR_PARTICIPLES: [infinitive: RegExp, replacement: string][] = [
+const IRREGULAR_PARTICIPLES: ReplacementRule[] = [
   [/screver$/, "scrito"],
   [/(?<!^des)abrir$/, "aberto"],
   [/cobrir$/, "coberto"],
@@ -34,9 +35,9 @@ function splitParticiple(participle: string): VerbForm {
 
 /** Lists the participles of `infinitive`, the preferred first; `defaultCell` has its model's. */
 export function listParticiples(infinitive: string, defaultCell: Cell): Cell {
-  const irregularRule = IRREGULAR_PARTICIPLES.find(([pattern]) => pattern.test(infinitive));
-  if (irregularRule) {
-    return [splitParticiple(infinitive.replace(...irregularRule))];
+  const irregularParticiple = applyFirstRule(infinitive, IRREGULAR_PARTICIPLES);
+  if (irregularParticiple) {
+    return [splitParticiple(irregularParticiple)];
   }
   return [
     ...(PREFERRED_SHORT_PARTICIPLES.get(infinitive) ?? []).map(splitParticiple),

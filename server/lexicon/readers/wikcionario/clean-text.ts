@@ -1,11 +1,10 @@
 import { cleanText } from "../../../../contract/text";
 import { applyBrazilianAccents } from "../../../portuguese/brazilian-accents";
+import { applyRules, type ReplacementRule } from "../../../portuguese/replacement-rules";
 import { mapLabels, splitTag } from "./labels";
 
-type TextRule = [pattern: RegExp, replacement: string];
-
 /** Applied in order to every text of a record. */
-const MARKUP_RULES: TextRule[] = [
+const MARKUP_RULES: ReplacementRule[] = [
   [/[\p{Cc}\p{Cs}]/gu, " "],
   [/\S+ \^\(\(português europeu\)\) ou /g, ""],
   [/ ou \S+ \^\(\(português europeu\)\)/g, ""],
@@ -19,7 +18,7 @@ const MARKUP_RULES: TextRule[] = [
   [/ +(?=[,;.:](\s|$))/g, ""],
 ];
 
-const GLOSS_RULES: TextRule[] = [
+const GLOSS_RULES: ReplacementRule[] = [
   [/ \[[^\]]*\]\.?$/, ""],
   [/^\[.\] /, ""],
   [/(?<= )\[(\p{L}{3}[^\]]*)\]/gu, "($1)"],
@@ -29,7 +28,7 @@ const GLOSS_RULES: TextRule[] = [
   [/(\.\.|[\s:;,]+)$/, ""],
 ];
 
-const ETYMOLOGY_RULES: TextRule[] = [
+const ETYMOLOGY_RULES: ReplacementRule[] = [
   [/\(Morfologia\)[ :]*|Morfologia: */gi, ""],
   [/[ :*]*Datação:.*$/i, ""],
   [/( [a-z]{2,3}:\p{L}\S*)+$/u, ""],
@@ -47,12 +46,12 @@ const LEADING_PARENTHESIS = /^\(([^()]+)\)[:,]? */;
 const EDITORIAL_TAG =
   /^(derivação|diacronismo|estatística|regionalismo|uso|por ext|(in)?transitivo)/;
 
-function applyRules(text: string, rules: TextRule[]): string {
-  return cleanText(rules.reduce((result, rule) => result.replace(...rule), text));
+function rewriteText(text: string, rules: ReplacementRule[]): string {
+  return cleanText(applyRules(text, rules));
 }
 
 export function removeMarkup(text: string): string {
-  return applyRules(text, MARKUP_RULES);
+  return rewriteText(text, MARKUP_RULES);
 }
 
 /** Returns `text` with an uppercase first letter and final punctuation. */
@@ -65,7 +64,7 @@ export function formatSentence(text: string): string {
 
 /** Cleans a gloss, and moves labels written at its start, such as "(Uso: informal)", to `tags`. */
 export function parseGloss(gloss: string): { text: string; tags: string[] } {
-  const text = applyRules(applyBrazilianAccents(removeMarkup(gloss)), GLOSS_RULES);
+  const text = rewriteText(applyBrazilianAccents(removeMarkup(gloss)), GLOSS_RULES);
   const [prefix = "", tagList] = LEADING_PARENTHESIS.exec(text) ?? [];
   const tags = tagList ? splitTag(tagList) : [];
   if (mapLabels(tags).length === 0 && !tags.some((tag) => EDITORIAL_TAG.test(tag))) {
@@ -77,7 +76,7 @@ export function parseGloss(gloss: string): { text: string; tags: string[] } {
 
 export function cleanEtymology(paragraphs: string[]): string | null {
   const text = paragraphs
-    .map((paragraph) => applyRules(removeMarkup(paragraph), ETYMOLOGY_RULES))
+    .map((paragraph) => rewriteText(removeMarkup(paragraph), ETYMOLOGY_RULES))
     .filter((paragraph) => /\p{L}{2}/u.test(paragraph))
     .map(formatSentence)
     .join(" ");
