@@ -5,7 +5,7 @@ import type { WordClass } from "../../contract/grammar";
 import type { RelatedKind } from "../../contract/words";
 import type { Database } from "../database/connection";
 import type { Relation } from "../database/tables/relations";
-import { groupToMap } from "../lexicon/model/group-to-map";
+import { groupToMap } from "../group-to-map";
 import {
   listComponents,
   type ParsedDefinition,

@@ -1,7 +1,7 @@
 import maxBy from "lodash/maxBy";
 
 import type { FormAnalysis } from "../../contract/grammar";
-import { groupToMap } from "../lexicon/model/group-to-map";
+import { groupToMap } from "../group-to-map";
 import type { DeinflectionReason } from "../portuguese/deinflection";
 import { getAnalysis } from "../portuguese/word-forms";
 import { type Candidate, getCandidateWeight } from "./candidates";

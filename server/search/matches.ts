@@ -2,7 +2,7 @@ import minBy from "lodash/minBy";
 import sortBy from "lodash/sortBy";
 
 import type { Suggestion } from "../../contract/search";
-import { groupToMap } from "../lexicon/model/group-to-map";
+import { groupToMap } from "../group-to-map";
 import { type Candidate, getMatchedText, LOOKUP_NAMES } from "./candidates";
 import { keepsTypedMarks, type SearchQuery } from "./search-query";
 

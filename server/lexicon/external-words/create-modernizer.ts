@@ -3,9 +3,9 @@ import upperFirst from "lodash/upperFirst";
 
 import { removeAccents } from "../../../contract/text";
 import type { Database } from "../../database/connection";
+import { groupToMap } from "../../group-to-map";
 import { modernizeSpelling } from "../../portuguese/modernize-spelling";
 import { isSpellingVariant } from "../../portuguese/spelling-variants";
-import { groupToMap } from "../model/group-to-map";
 import type { Lexicon } from "../model/lexicon";
 import { streamSourceRows } from "../sources/source-rows";
 

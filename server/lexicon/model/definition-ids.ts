@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
 import type { Database } from "../../database/connection";
-import { groupToMap } from "./group-to-map";
+import { groupToMap } from "../../group-to-map";
 import type { Headword, Sense } from "./lexicon";
 import { getStems, measureSimilarity } from "./text-similarity";
 

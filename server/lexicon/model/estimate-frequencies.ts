@@ -1,8 +1,8 @@
 import sumBy from "lodash/sumBy";
 
 import type { Sentence } from "../../../contract/words";
+import { groupToMap } from "../../group-to-map";
 import { capFrequencies } from "./frequency-caps";
-import { groupToMap } from "./group-to-map";
 import type { Headword } from "./lexicon";
 import { listParadigms, type Paradigm } from "./paradigms";
 import { shareTokenFrequencies } from "./share-frequencies";

@@ -1,8 +1,8 @@
 import memoize from "lodash/memoize";
 import sumBy from "lodash/sumBy";
 
+import { groupToMap } from "../../group-to-map";
 import { getFormWeight } from "./form-weights";
-import { groupToMap } from "./group-to-map";
 import type { Headword, Lexicon } from "./lexicon";
 
 /** Per million words. It ranks the lemmas of a token that is not in the frequency list. */

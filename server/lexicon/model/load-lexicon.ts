@@ -1,13 +1,13 @@
 import uniq from "lodash/uniq";
 
 import type { Database } from "../../database/connection";
+import { groupToMap } from "../../group-to-map";
 import type { Triple } from "../readers/read-ptlkb";
 import { loadSourceRows } from "../sources/source-rows";
 import { chooseSpellings } from "./choose-spellings";
 import { createClassWeigher } from "./class-evidence";
 import { assignDefinitionIds } from "./definition-ids";
 import { assignFrequencies } from "./estimate-frequencies";
-import { groupToMap } from "./group-to-map";
 import { createLemmatizer } from "./lemmatizer";
 import type { Headword, Lexicon } from "./lexicon";
 import { findNounGender, listForms } from "./list-forms";

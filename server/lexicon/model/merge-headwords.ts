@@ -1,10 +1,10 @@
 import uniq from "lodash/uniq";
 import uniqBy from "lodash/uniqBy";
 
+import { groupToMap } from "../../group-to-map";
 import { parseSyllableNotation, splitSyllables } from "../../portuguese/syllables";
 import type { OwnEntry } from "../own-entries/entry-schema";
 import type { WikcionarioEntry } from "../readers/wikcionario/types";
-import { groupToMap } from "./group-to-map";
 import type { Headword, Sense } from "./lexicon";
 
 const NO_WORDS: string[] = [];

@@ -3,10 +3,10 @@ import uniqBy from "lodash/uniqBy";
 
 import { getSearchKey } from "../../../contract/text";
 import type { Database } from "../../database/connection";
+import { groupToMap } from "../../group-to-map";
 import { MAX_GLOSS_LENGTH } from "../../words/refresh-summaries";
 import { createModernizer } from "../external-words/create-modernizer";
 import { isPrejudiced } from "../external-words/prejudiced-senses";
-import { groupToMap } from "../model/group-to-map";
 import type { Lexicon } from "../model/lexicon";
 import type { HistoricalSense } from "../readers/read-dicionario-aberto";
 import { loadSourceRows } from "../sources/source-rows";

@@ -3,10 +3,10 @@ import uniq from "lodash/uniq";
 import uniqBy from "lodash/uniqBy";
 
 import type { Syllable, WordClass } from "../../../contract/grammar";
+import { groupToMap } from "../../group-to-map";
 import { guessVowelQuality, hasAmbiguousVowel, readVowelQuality } from "../../portuguese/rhyme";
 import { HETEROPHONES } from "../../portuguese/vowel-quality-rules";
 import { buildRhymeRows, type Reading } from "../../words/rhyme-rows";
-import { groupToMap } from "../model/group-to-map";
 import type { Headword, Lexicon } from "../model/lexicon";
 import type { Pronunciation } from "../readers/read-wikipron";
 import { loadSourceRows } from "../sources/source-rows";
