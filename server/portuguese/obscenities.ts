@@ -1,7 +1,7 @@
 import { buildWordPattern, parseWordList } from "./word-list";
 
 /** Obscenities and slurs that the sources may leave unlabelled, with their forms and derivatives. */
-export const OFFENSIVE_WORD = buildWordPattern(`
+const OFFENSIVE_WORD = buildWordPattern(`
   baianadas? baitolas? bich(a|ice|ona)s? b[ou]cet(a|ão|inha|ud[oa])s? boiolas? boquetes?
   bost(as?|ar|ejar) bronhas? bund(a|aça|ada|ana|ão|eiro|inha|ona|ud[oa])s?
   cag(a|am|ar|ou|ão|ona|uei|a[çdlnt].+) carai caralh.+ chavascas? c[ou]lh(ão|ões) cus? cuz(ão|ada|inho)
@@ -22,3 +22,11 @@ export const EXPLICIT_TERM = new RegExp(
     pornô pornogr prostitu sexo(?!.(masculino|feminino)) sexua testícul vagina vulva
   `).join("|"),
 );
+
+/** Tells whether `text` has a word of our own list of obscenities and slurs. */
+export function containsOffensiveWord(text: string): boolean {
+  return text
+    .toLowerCase()
+    .split(/\P{L}+/u)
+    .some((word) => OFFENSIVE_WORD.test(word));
+}

@@ -1,7 +1,7 @@
 import type { Label } from "../../contract/labels";
-import { containsOffensiveWord } from "../lexicon/model/word-flags";
 import { GROUP_NAMES } from "../lexicon/relations/group-words";
 import { isGroupEpithet, namesGroup } from "../lexicon/relations/prejudice";
+import { containsOffensiveWord } from "../portuguese/obscenities";
 import { parseWordList } from "../portuguese/word-list";
 import { GROUP_TERMS } from "./group-terms";
 import type { Description } from "./parse-description";

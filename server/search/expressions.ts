@@ -3,7 +3,7 @@ import uniq from "lodash/uniq";
 
 import { MAX_SUGGESTIONS } from "../../contract/limits";
 import { normalizeText } from "../../contract/text";
-import { containsOffensiveWord } from "../lexicon/model/word-flags";
+import { containsOffensiveWord } from "../portuguese/obscenities";
 import type { Candidate } from "./candidates";
 import { getPrefixEnd, hideFromPlanner, isOneOf } from "./conditions";
 import { buildWordLookup, type Lookup } from "./lookups";

@@ -3,7 +3,7 @@ import { sql } from "kysely";
 import type { Syllable, WordClass } from "../../contract/grammar";
 import { getSearchKey } from "../../contract/text";
 import type { Database } from "../database/connection";
-import { containsOffensiveWord } from "../lexicon/model/word-flags";
+import { containsOffensiveWord } from "../portuguese/obscenities";
 import { getPhoneticKey } from "../portuguese/phonetics";
 import { splitSyllables } from "../portuguese/syllables";
 import { groupAnalyses, listRuleForms } from "../portuguese/word-forms";

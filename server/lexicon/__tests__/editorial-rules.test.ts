@@ -6,9 +6,9 @@ import {
   importFixture,
 } from "../../../test/server/import-fixture";
 import { createTestDatabase } from "../../../test/server/test-database";
+import { containsOffensiveWord } from "../../portuguese/obscenities";
 import type { Lexicon } from "../model/lexicon";
 import { loadLexicon } from "../model/load-lexicon";
-import { containsOffensiveWord } from "../model/word-flags";
 
 const OWN_ENTRIES = `
 casa:

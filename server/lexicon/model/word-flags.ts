@@ -1,5 +1,5 @@
 import type { Label } from "../../../contract/labels";
-import { EXPLICIT_TERM, OFFENSIVE_WORD } from "../../portuguese/obscenities";
+import { containsOffensiveWord, EXPLICIT_TERM } from "../../portuguese/obscenities";
 import type { Headword, Sense } from "./lexicon";
 
 /** A slang or pejorative word for one of these groups is a slur. */
@@ -15,14 +15,6 @@ const PERSON_DEFINITION =
 /** Tells whether the main noun sense of `headword` names a kind of person. */
 export function isPersonNoun({ senses }: Headword): boolean {
   return PERSON_DEFINITION.test(senses.find((sense) => sense.class === "substantivo")?.text ?? "");
-}
-
-/** Tells whether `text` has a word of our own list of obscenities and slurs. */
-export function containsOffensiveWord(text: string): boolean {
-  return text
-    .toLowerCase()
-    .split(/\P{L}+/u)
-    .some((word) => OFFENSIVE_WORD.test(word));
 }
 
 function hasLabel(sense: Sense, ...labels: Label[]): boolean {

@@ -1,7 +1,7 @@
 import type { Label } from "../../../contract/labels";
 import { removeAccents } from "../../../contract/text";
+import { containsOffensiveWord } from "../../portuguese/obscenities";
 import type { Sense } from "../model/lexicon";
-import { containsOffensiveWord } from "../model/word-flags";
 import { GROUP_NAMES } from "./group-words";
 
 type SenseText = Pick<Sense, "text"> & Partial<Pick<Sense, "restriction">>;
