@@ -30,7 +30,7 @@ const IS_NEW_WORD = sql<boolean>`(
   select created_at is null from words where words.id = definitions.word_id
 )`;
 
-const FLAG_REASONS = sql<ModerationItem["flagReasons"]>`array(
+const FLAG_REASON_COUNTS = sql<ModerationItem["flagReasons"]>`array(
   select json_build_object('reason', reason, 'count', count(*)) from flags
   where definition_id = definitions.id and not is_settled
   group by reason order by count(*) desc, reason
@@ -63,7 +63,7 @@ function readQueueRows(database: Database, moderatorId: string, { queue, cursor 
       "definitions.revision",
       queuedAt.as("queuedAt"),
       IS_NEW_WORD.as("isNewWord"),
-      FLAG_REASONS.as("flagReasons"),
+      FLAG_REASON_COUNTS.as("flagReasons"),
       OTHER_DEFINITIONS.as("otherDefinitions"),
       AUTHOR_RECORD.as("authorRecord"),
     ])

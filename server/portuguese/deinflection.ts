@@ -52,7 +52,9 @@ function listSingulars(text: string): string[] {
  * Lists the bases that `normalizedText` may be a form of, the likeliest first within each reason.
  * They are accent-free guesses that the caller must look up; most are not words.
  */
-export function deinflect(normalizedText: string): { base: string; reason: DeinflectionReason }[] {
+export function listDeinflections(
+  normalizedText: string,
+): { base: string; reason: DeinflectionReason }[] {
   const singulars = listSingulars(normalizedText);
   const forms = [normalizedText, ...singulars];
   const basesByReason: [DeinflectionReason, string[]][] = [

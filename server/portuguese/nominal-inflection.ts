@@ -57,14 +57,14 @@ function pluralizePair(head: string, tail: string): string[] {
     (COMPOUND_ADJECTIVE.test(`${head}-${tail}`) &&
       (tail.endsWith("ense") || !VARIABLE_HEADS.has(head)));
   if (hasInvariableHead) {
-    return pluralize(tail).map((tailPlural) => `${head}-${tailPlural}`);
+    return listPlurals(tail).map((tailPlural) => `${head}-${tailPlural}`);
   }
-  const [headPlural] = VARIABLE_HEADS.has(head) || NOMINAL_HEAD.test(head) ? pluralize(head) : [];
-  return headPlural ? pluralize(tail).map((tailPlural) => `${headPlural}-${tailPlural}`) : [];
+  const [headPlural] = VARIABLE_HEADS.has(head) || NOMINAL_HEAD.test(head) ? listPlurals(head) : [];
+  return headPlural ? listPlurals(tail).map((tailPlural) => `${headPlural}-${tailPlural}`) : [];
 }
 
 /** Lists the plurals of a noun or adjective, the preferred first, or [] where no rule is safe. */
-export function pluralize(lemma: string): string[] {
+export function listPlurals(lemma: string): string[] {
   if (!COMMON_WORDS.test(lemma) || lemma.endsWith("-se")) {
     return [];
   }
@@ -78,7 +78,7 @@ export function pluralize(lemma: string): string[] {
   }
   if (COMPOUND_PREPOSITION.test(second)) {
     const complement = lemma.slice(head.length);
-    return INVARIABLE_HEADS.has(head) ? [] : pluralize(head).map((plural) => plural + complement);
+    return INVARIABLE_HEADS.has(head) ? [] : listPlurals(head).map((plural) => plural + complement);
   }
   return others.length === 0 && lemma.includes("-") ? pluralizePair(head, second) : [];
 }
@@ -106,7 +106,7 @@ function feminizeNoun(lemma: string): string | null {
 }
 
 /** Returns the feminine of `lemma`, or null if it has no distinct one or no rule is safe. */
-export function feminize(lemma: string, wordClass: WordClass): string | null {
+export function findFeminine(lemma: string, wordClass: WordClass): string | null {
   if (!COMMON_WORDS.test(lemma) || lemma.includes(" ")) {
     return null;
   }

@@ -3,7 +3,7 @@ import memoize from "lodash/memoize";
 import type { FormAnalysis, WordClass } from "../../contract/grammar";
 import { listBareForms } from "./conjugation/conjugate";
 import { SUPPLETIVE_NOUN_FEMININES } from "./feminine-rules";
-import { feminize, pluralize } from "./nominal-inflection";
+import { findFeminine, listPlurals } from "./nominal-inflection";
 import { buildWordPattern, parseWordMap } from "./word-list";
 
 export type AnalyzedForm = { form: string; analysis: FormAnalysis };
@@ -55,13 +55,13 @@ export function listFeminineForms(lemma: string, feminine: string): AnalyzedForm
   }
   return [
     { form: feminine, analysis: getAnalysis("feminine") },
-    ...pluralize(feminine).map((form) => ({ form, analysis: getAnalysis("feminine-plural") })),
+    ...listPlurals(feminine).map((form) => ({ form, analysis: getAnalysis("feminine-plural") })),
   ];
 }
 
 function listNominalForms(lemma: string, feminine: string | null): AnalyzedForm[] {
   return [
-    ...pluralize(lemma).map((form) => ({ form, analysis: getAnalysis("plural") })),
+    ...listPlurals(lemma).map((form) => ({ form, analysis: getAnalysis("plural") })),
     ...(feminine && feminine !== lemma ? listFeminineForms(lemma, feminine) : []),
   ];
 }
@@ -72,10 +72,10 @@ export function listRuleForms(lemma: string, wordClass: WordClass): AnalyzedForm
     return listVerbForms(lemma);
   }
   if (wordClass === "substantivo" || wordClass === "adjetivo") {
-    return listNominalForms(lemma, feminize(lemma, wordClass));
+    return listNominalForms(lemma, findFeminine(lemma, wordClass));
   }
   const feminine = ORDINAL.test(lemma)
-    ? feminize(lemma, "adjetivo")
+    ? findFeminine(lemma, "adjetivo")
     : DETERMINER_FEMININES.get(lemma)?.[0];
   return feminine ? listNominalForms(lemma, feminine) : [];
 }

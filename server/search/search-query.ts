@@ -1,5 +1,5 @@
 import { cleanLemma, getSearchKey, normalizeText, removeAccents } from "../../contract/text";
-import { deinflect, type DeinflectionReason } from "../portuguese/deinflection";
+import { listDeinflections, type DeinflectionReason } from "../portuguese/deinflection";
 
 export type SearchQuery = {
   spelling: string;
@@ -20,7 +20,7 @@ export function parseSearchQuery(text: string): SearchQuery {
   const spelling = getQuerySpelling(text);
   const normalized = normalizeText(spelling);
   const key = getSearchKey(spelling);
-  const bases = deinflect(normalized).map(({ base, reason }) => ({
+  const bases = listDeinflections(normalized).map(({ base, reason }) => ({
     key: getSearchKey(base),
     reason,
   }));

@@ -1,6 +1,6 @@
 import type { ClassGrammar, WordClass } from "../../contract/grammar";
 import { classifyVerb } from "../portuguese/conjugation/conjugate";
-import { feminize, pluralize } from "../portuguese/nominal-inflection";
+import { findFeminine, listPlurals } from "../portuguese/nominal-inflection";
 
 /** Returns the grammar that the rules alone give for `lemma` in `wordClass`. */
 export function buildRuleGrammar(lemma: string, wordClass: WordClass): ClassGrammar {
@@ -10,7 +10,7 @@ export function buildRuleGrammar(lemma: string, wordClass: WordClass): ClassGram
     gender: null,
     transitivity: [],
     verbType: wordClass === "verbo" ? classifyVerb(lemma) : null,
-    plurals: isNominal ? pluralize(lemma) : [],
-    feminine: feminize(lemma, wordClass),
+    plurals: isNominal ? listPlurals(lemma) : [],
+    feminine: findFeminine(lemma, wordClass),
   };
 }

@@ -4,7 +4,7 @@ import range from "lodash/range";
 import { getSearchKey, normalizeText } from "../../contract/text";
 import type { ExternalDefinition } from "../../contract/words";
 import type { Database } from "../database/connection";
-import { deinflect } from "../portuguese/deinflection";
+import { listDeinflections } from "../portuguese/deinflection";
 import { isSpellingVariant } from "../portuguese/spelling-variants";
 import { listRuleForms } from "../portuguese/word-forms";
 
@@ -25,7 +25,7 @@ export async function readExternalDefinitions(
   text: string,
 ): Promise<ExternalDefinition[]> {
   const key = getSearchKey(text);
-  const bases = deinflect(normalizeText(text));
+  const bases = listDeinflections(normalizeText(text));
   const spellingKeys = [
     key,
     ...bases.filter(isSpellingVariant).map(({ base }) => getSearchKey(base)),

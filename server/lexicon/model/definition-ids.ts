@@ -33,16 +33,16 @@ function isUnchanged(sense: Sense, stored: StoredSense): boolean {
 }
 
 function reuseStoredIds(senses: Sense[], storedSenses: StoredSense[]): void {
-  const unmatched = new Set(storedSenses);
+  const unmatchedSenses = new Set(storedSenses);
 
-  function match(sense: Sense, stored: StoredSense | undefined): void {
-    if (stored && sense.definitionId === "" && unmatched.delete(stored)) {
+  function assignStoredId(sense: Sense, stored: StoredSense | undefined): void {
+    if (stored && sense.definitionId === "" && unmatchedSenses.delete(stored)) {
       sense.definitionId = stored.id;
     }
   }
 
   for (const sense of senses) {
-    match(
+    assignStoredId(
       sense,
       storedSenses.find((stored) => isUnchanged(sense, stored)),
     );
@@ -50,12 +50,12 @@ function reuseStoredIds(senses: Sense[], storedSenses: StoredSense[]): void {
   const pairs = senses
     .filter((sense) => sense.definitionId === "")
     .flatMap((sense) =>
-      [...unmatched].map((stored) => ({ sense, stored, score: scoreMatch(sense, stored) })),
+      [...unmatchedSenses].map((stored) => ({ sense, stored, score: scoreMatch(sense, stored) })),
     )
     .filter(({ score }) => score > 0)
     .toSorted((first, second) => second.score - first.score);
   for (const { sense, stored } of pairs) {
-    match(sense, stored);
+    assignStoredId(sense, stored);
   }
 }
 

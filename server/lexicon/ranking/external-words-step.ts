@@ -66,7 +66,7 @@ async function loadNounHomographs(lexicon: Lexicon, database: Database): Promise
 }
 
 async function loadExternalWordRows(lexicon: Lexicon, database: Database) {
-  const modernize = await createModernizer(lexicon, database);
+  const modernizeText = await createModernizer(lexicon, database);
   const headwordKeys = new Set(Array.from(lexicon.headwords.keys(), getSearchKey));
   const nounHomographs = await loadNounHomographs(lexicon, database);
   const isExternal = (lemma: string) =>
@@ -75,14 +75,14 @@ async function loadExternalWordRows(lexicon: Lexicon, database: Database) {
   const entries = await loadSourceRows(
     database,
     "dicionarioAberto",
-    ({ lemma }) => isExternal(lemma) && isExternal(modernize(lemma)),
+    ({ lemma }) => isExternal(lemma) && isExternal(modernizeText(lemma)),
   );
 
-  return [...groupToMap(entries, (entry) => modernize(entry.lemma))].flatMap(
+  return [...groupToMap(entries, (entry) => modernizeText(entry.lemma))].flatMap(
     ([lemma, homographs]) => {
       const senses = homographs
         .flatMap((entry) => entry.senses)
-        .map((sense) => ({ ...sense, text: modernize(sense.text) }));
+        .map((sense) => ({ ...sense, text: modernizeText(sense.text) }));
       return createRow(lemma, senses, lexicon) ?? [];
     },
   );

@@ -7,8 +7,8 @@ import type { Headword, Lexicon } from "../model/lexicon";
 
 type ReadingKind = WordClass | "particípio" | undefined;
 type Context = { previous: string; next: string };
-/** `support` is the reading's weight as evidence for its lemma; `doubt` its weight against a rival. */
-type Reading = { lemma: string; kind: ReadingKind; support: number; doubt: number };
+/** `weightFor` counts for the reading's lemma, and `weightAgainst` against an incompatible one. */
+type Reading = { lemma: string; kind: ReadingKind; weightFor: number; weightAgainst: number };
 
 /** A compound is one token; an enclitic pronoun is its own. */
 const TOKEN = /\p{L}+(?:-(?!(?:[mts]e|[nv]os|lhes?|[ln]?[oa]s?)(?![\p{L}-]))\p{L}+)*/gu;
@@ -31,7 +31,7 @@ const VERBAL_CONTEXTS = new Set(
 
 const UNLIKELY_CONTEXT_WEIGHT = 0.01;
 /** A token that is itself a headword counts for another lemma only if the context supports that. */
-const HEADWORD_DOUBT = 0.1;
+const HEADWORD_PRIOR = 0.1;
 const MIN_CERTAINTY = 0.95;
 
 /** Splits `text` into words. Only the first is lowercased, so that Paris is not a form of parir. */
@@ -73,8 +73,13 @@ function listReadings(token: string, context: Context, lexicon: Lexicon): Readin
     const headword = lexicon.headwords.get(lemma);
     const kind = headword && getReadingKind(token, headword);
     const contextWeight = fitsContext(kind, context, lexicon) ? 1 : UNLIKELY_CONTEXT_WEIGHT;
-    const doubt = lemma === token ? share + HEADWORD_DOUBT : share;
-    return { lemma, kind, support: share * contextWeight, doubt: doubt * contextWeight };
+    const weightAgainst = lemma === token ? share + HEADWORD_PRIOR : share;
+    return {
+      lemma,
+      kind,
+      weightFor: share * contextWeight,
+      weightAgainst: weightAgainst * contextWeight,
+    };
   });
 }
 
@@ -94,11 +99,13 @@ function listCertainTokenLemmas(token: string, context: Context, lexicon: Lexico
   }
   const readings = listReadings(token, context, lexicon);
   const certainReadings = readings.filter((reading) => {
-    const [compatible, rivals] = partition(readings, (other) =>
+    const [compatible, incompatible] = partition(readings, (other) =>
       isCompatible(token, reading, other),
     );
-    const support = sumBy(compatible, (other) => other.support);
-    return support >= MIN_CERTAINTY * (support + sumBy(rivals, (other) => other.doubt));
+    const weightFor = sumBy(compatible, (other) => other.weightFor);
+    return (
+      weightFor >= MIN_CERTAINTY * (weightFor + sumBy(incompatible, (other) => other.weightAgainst))
+    );
   });
   return certainReadings.map(({ lemma }) => lemma);
 }

@@ -43,11 +43,11 @@ function* splitIntoBatches<Row>(rows: Iterable<Row>): Generator<Row[]> {
   yield batch;
 }
 
-function listNames(columns: string[]): RawBuilder<unknown> {
+function joinColumnNames(columns: string[]): RawBuilder<unknown> {
   return sql.join(columns.map((column) => sql.id(column)));
 }
 
-function listColumns(table: string, columns: string[]): RawBuilder<unknown> {
+function joinQualifiedNames(table: string, columns: string[]): RawBuilder<unknown> {
   return sql.join(columns.map((column) => sql.id(table, column)));
 }
 
@@ -60,33 +60,33 @@ export async function stageTable<Table extends keyof Tables, Column extends Colu
   { table, keyColumns, valueColumns, rows, scope = sql`true` }: TableContent<Table, Column>,
 ): Promise<StagedTable> {
   const columns = [...keyColumns, ...valueColumns];
-  const columnNames = listNames(columns);
+  const columnNames = joinColumnNames(columns);
   const target = sql.id(table);
   const changedRows = sql.id(`changed_${table}`);
   const obsoleteKeys = sql.id(`obsolete_${table}`);
-  const hasSameKey = sql`(${listColumns(table, keyColumns)}) = (${listColumns("staged", keyColumns)})`;
-  const isDifferent = sql`row(${listColumns(table, columns)}) is distinct from row(${listColumns("staged", columns)})`;
+  const hasSameKey = sql`(${joinQualifiedNames(table, keyColumns)}) = (${joinQualifiedNames("staged", keyColumns)})`;
+  const isDifferent = sql`row(${joinQualifiedNames(table, columns)}) is distinct from row(${joinQualifiedNames("staged", columns)})`;
 
-  async function execute(statement: RawBuilder<unknown>): Promise<number> {
+  async function executeStatement(statement: RawBuilder<unknown>): Promise<number> {
     return Number((await statement.execute(database)).numAffectedRows ?? 0);
   }
 
-  await execute(
+  await executeStatement(
     sql`create temporary table staged as select ${columnNames} from ${target} with no data`,
   );
   await copyRows(client, "staged", columns, splitIntoBatches(rows));
-  await execute(sql`analyze staged (${listNames(keyColumns)})`);
-  await execute(sql`
+  await executeStatement(sql`analyze staged (${joinColumnNames(keyColumns)})`);
+  await executeStatement(sql`
     create temporary table ${changedRows} on commit drop as
     select staged.* from staged left join ${target} on ${hasSameKey}
     where ${isDifferent}
   `);
-  await execute(sql`
+  await executeStatement(sql`
     create temporary table ${obsoleteKeys} on commit drop as
-    select ${listColumns(table, keyColumns)} from ${target}
+    select ${joinQualifiedNames(table, keyColumns)} from ${target}
     where (${scope}) and not exists (select from staged where ${hasSameKey})
   `);
-  await execute(sql`drop table staged`);
+  await executeStatement(sql`drop table staged`);
 
   return {
     table,
@@ -94,21 +94,23 @@ export async function stageTable<Table extends keyof Tables, Column extends Colu
     changedRows,
     obsoleteKeys,
     deleteObsoleteRows: () =>
-      execute(sql`delete from ${target} using ${obsoleteKeys} as staged where ${hasSameKey}`),
+      executeStatement(
+        sql`delete from ${target} using ${obsoleteKeys} as staged where ${hasSameKey}`,
+      ),
     updateChangedRows: async () =>
       valueColumns.length === 0
         ? 0
-        : execute(sql`
-            update ${target} set (${listNames(valueColumns)}) = row(${listColumns("staged", valueColumns)})
+        : executeStatement(sql`
+            update ${target} set (${joinColumnNames(valueColumns)}) = row(${joinQualifiedNames("staged", valueColumns)})
             from ${changedRows} as staged where ${hasSameKey} and ${isDifferent}
           `),
     // Unlike "on conflict do nothing", the anti-join consumes no identity value for an existing row.
     insertNewRows: () =>
-      execute(sql`
+      executeStatement(sql`
         insert into ${target} (${columnNames})
         select * from ${changedRows} as staged
         where not exists (select from ${target} where ${hasSameKey})
-        order by ${listColumns("staged", keyColumns)}
+        order by ${joinQualifiedNames("staged", keyColumns)}
       `),
   };
 }

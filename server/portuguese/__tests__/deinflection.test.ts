@@ -1,13 +1,13 @@
 import fc from "fast-check";
 
 import { normalizeText } from "../../../contract/text";
-import { deinflect } from "../deinflection";
+import { listDeinflections } from "../deinflection";
 
 function listBases(text: string): string[] {
-  return deinflect(text).map(({ base }) => base);
+  return listDeinflections(text).map(({ base }) => base);
 }
 
-describe("deinflect", () => {
+describe("listDeinflections", () => {
   it.each([
     ["anões", "anão", "plural"],
     ["papéis", "papel", "plural"],
@@ -43,7 +43,10 @@ describe("deinflect", () => {
     ["elle", "ele", "old-spelling"],
     ["chimica", "química", "old-spelling"],
   ])("maps %s to %s as %s", (form, lemma, reason) => {
-    expect(deinflect(normalizeText(form))).toContainEqual({ base: normalizeText(lemma), reason });
+    expect(listDeinflections(normalizeText(form))).toContainEqual({
+      base: normalizeText(lemma),
+      reason,
+    });
   });
 
   it.each([

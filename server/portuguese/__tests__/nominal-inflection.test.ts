@@ -1,6 +1,6 @@
-import { feminize, pluralize } from "../nominal-inflection";
+import { findFeminine, listPlurals } from "../nominal-inflection";
 
-describe("pluralize", () => {
+describe("listPlurals", () => {
   it.each([
     ["casa", ["casas"]],
     ["ação", ["ações"]],
@@ -23,18 +23,18 @@ describe("pluralize", () => {
     ["pé-de-meia", ["pés-de-meia"]],
     ["norte-americano", ["norte-americanos"]],
   ])("pluralizes %s as %j", (lemma, expected) => {
-    expect(pluralize(lemma)).toEqual(expected);
+    expect(listPlurals(lemma)).toEqual(expected);
   });
 
   it.each(["", "Brasil", "-inho", "pagar mico", "crush", "fac-símile"])(
     "returns no plural for %j",
     (lemma) => {
-      expect(pluralize(lemma)).toEqual([]);
+      expect(listPlurals(lemma)).toEqual([]);
     },
   );
 });
 
-describe("feminize", () => {
+describe("findFeminine", () => {
   it.each([
     ["lindo", "linda"],
     ["bom", "boa"],
@@ -46,7 +46,7 @@ describe("feminize", () => {
     ["melhor", null],
     ["cortês", null],
   ])("for the adjective %s returns %s", (lemma, expected) => {
-    expect(feminize(lemma, "adjetivo")).toBe(expected);
+    expect(findFeminine(lemma, "adjetivo")).toBe(expected);
   });
 
   it.each([
@@ -58,6 +58,6 @@ describe("feminize", () => {
     ["computador", null],
     ["porto", null],
   ])("for the noun %s returns %s", (lemma, expected) => {
-    expect(feminize(lemma, "substantivo")).toBe(expected);
+    expect(findFeminine(lemma, "substantivo")).toBe(expected);
   });
 });
