@@ -3,6 +3,7 @@ import { parseArgs } from "node:util";
 import { createDatabase, createPool } from "../server/database/connection";
 import { migrateDatabase } from "../server/database/migrate";
 import { importDictionary } from "../server/lexicon/import-dictionary";
+import { readDatabaseUrl } from "../server/settings";
 import { exitWithStartupError } from "../server/startup-errors";
 
 function logProgress(message: string): void {
@@ -11,11 +12,7 @@ function logProgress(message: string): void {
 
 async function runImport(): Promise<void> {
   const { values } = parseArgs({ options: { force: { type: "boolean" } } });
-  const databaseUrl = process.env.DATABASE_URL;
-  if (!databaseUrl) {
-    throw new Error("Set DATABASE_URL to postgres://user:password@host:port/database.");
-  }
-  const pool = createPool(databaseUrl);
+  const pool = createPool(readDatabaseUrl(process.env));
   await migrateDatabase(createDatabase(pool));
   const report = await importDictionary(pool, {
     lexiconDirectory: process.env.LEXICON_DIR,

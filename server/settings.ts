@@ -6,7 +6,7 @@ export const DEFAULT_REQUESTS_PER_MINUTE = 6000;
 
 export const DATABASE_URL_FORMAT = "postgres://user:password@host:port/database";
 
-export const databaseUrlSchema = z.url({
+const databaseUrlSchema = z.url({
   protocol: /^postgres(ql)?$/,
   error: `Expected ${DATABASE_URL_FORMAT}`,
 });
@@ -62,6 +62,10 @@ export function parseEnvironment<Variables>(
     throw new Error(`Missing or invalid environment variables:\n${lines.join("\n")}`);
   }
   return result.data;
+}
+
+export function readDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }
 
 /** Reads the release server's settings. */

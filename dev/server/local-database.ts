@@ -1,8 +1,7 @@
 import { Client, escapeIdentifier } from "pg";
-import { z } from "zod";
 
 import { getErrorCode, MISSING_DATABASE_SQLSTATE } from "../../server/database/connection-errors";
-import { databaseUrlSchema, parseEnvironment } from "../../server/settings";
+import { readDatabaseUrl } from "../../server/settings";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
@@ -39,7 +38,7 @@ async function runStatement(databaseUrl: string, statement: string): Promise<voi
 
 /** Throws when `databaseUrl` is malformed, or its server is unreachable or refuses the login. */
 export async function checkDatabaseExists(databaseUrl: string): Promise<boolean> {
-  parseEnvironment(z.object({ DATABASE_URL: databaseUrlSchema }), { DATABASE_URL: databaseUrl });
+  readDatabaseUrl({ DATABASE_URL: databaseUrl });
   try {
     await runStatement(databaseUrl, "select 1");
     return true;

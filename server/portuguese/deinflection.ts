@@ -1,5 +1,6 @@
 import uniqBy from "lodash/uniqBy";
 
+import type { FormAnalysis } from "../../contract/grammar";
 import { removeClitics } from "./clitics";
 import {
   ADVERB,
@@ -12,17 +13,7 @@ import {
 } from "./deinflection-rules";
 import { EUROPEAN_RESPELLINGS, listSpellingVariants, OLD_RESPELLINGS } from "./spelling-variants";
 
-export type DeinflectionReason =
-  | "plural"
-  | "feminine"
-  | "feminine-plural"
-  | "diminutive"
-  | "augmentative"
-  | "superlative"
-  | "adverb"
-  | "clitic"
-  | "old-spelling"
-  | "european-spelling";
+export type DeinflectionReason = Exclude<FormAnalysis["reason"], "conjugation">;
 
 const MIN_BASE_LENGTH = 2;
 

@@ -8,6 +8,8 @@ import type { z } from "zod";
 import { cleanLemma } from "../../../contract/text";
 import { COLLECTIONS, entryFileSchema, type Collection, type OwnEntry } from "./entry-schema";
 
+export const OWN_ENTRIES_DIRECTORY = "server/lexicon/entries";
+
 type EntryFile = { collection: Collection; filePath: string };
 type ParsedFile = { entries: OwnEntry[]; errors: string[] };
 

@@ -2,12 +2,11 @@ import { createHash } from "node:crypto";
 import { createReadStream } from "node:fs";
 import path from "node:path";
 
-import { listEntryFiles } from "../own-entries/read-entries";
+import { listEntryFiles, OWN_ENTRIES_DIRECTORY } from "../own-entries/read-entries";
 import { downloadIfMissing } from "./download-file";
 import { READERS, SOURCE_FILES, type SourceName } from "./manifest";
 
 const DOWNLOAD_DIRECTORY = ".cache/lexicon";
-const OWN_ENTRIES_DIRECTORY = "server/lexicon/entries";
 
 export type SourceLocations = {
   /** Holds the open sources. Without it they are downloaded into DOWNLOAD_DIRECTORY. */

@@ -1,4 +1,4 @@
-import { type Inflection, PERSONS } from "../../../contract/grammar";
+import { PERSONS, type Inflection, type VerbType } from "../../../contract/grammar";
 import { isDefectiveVerb, removeMissingForms } from "./defective-verbs";
 import { deriveImperatives } from "./imperatives";
 import { findIrregularTenses } from "./irregular-verbs";
@@ -91,7 +91,7 @@ export function listBareForms(lemma: string): Inflection[] {
 }
 
 /** As in school grammars, an irregular participle alone (pago, aberto) leaves a verb regular. */
-export function classifyVerb(lemma: string): "regular" | "irregular" | "defective" | null {
+export function classifyVerb(lemma: string): VerbType | null {
   const verb = parseVerb(lemma);
   if (!verb) {
     return null;
