@@ -6,10 +6,10 @@ import { labelSchema } from "./labels";
 import { DEFINITION_LENGTH, EXAMPLE_LENGTH } from "./limits";
 import { wordSummarySchema } from "./word-summary";
 
-export const definitionSourceSchema = z.enum(["verbete", "wikcionario", "member"]);
+const definitionSourceSchema = z.enum(["verbete", "wikcionario", "member"]);
 export type DefinitionSource = z.infer<typeof definitionSourceSchema>;
 
-export const definitionStatusSchema = z.enum(["pending", "published", "rejected", "hidden"]);
+const definitionStatusSchema = z.enum(["pending", "published", "rejected", "hidden"]);
 export type DefinitionStatus = z.infer<typeof definitionStatusSchema>;
 
 export const voteValueSchema = z.literal([1, -1]);

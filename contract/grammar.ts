@@ -32,10 +32,10 @@ export const transitivitySchema = z.enum([
 ]);
 export type Transitivity = z.infer<typeof transitivitySchema>;
 
-export const verbTypeSchema = z.enum(["regular", "irregular", "defective"]);
+const verbTypeSchema = z.enum(["regular", "irregular", "defective"]);
 export type VerbType = z.infer<typeof verbTypeSchema>;
 
-export const moodSchema = z.enum([
+const moodSchema = z.enum([
   "indicative",
   "subjunctive",
   "imperative",
@@ -45,7 +45,7 @@ export const moodSchema = z.enum([
 ]);
 export type Mood = z.infer<typeof moodSchema>;
 
-export const tenseSchema = z.enum([
+const tenseSchema = z.enum([
   "present",
   "imperfect",
   "preterite",
@@ -61,7 +61,7 @@ export const tenseSchema = z.enum([
 export type Tense = z.infer<typeof tenseSchema>;
 
 export const PERSONS = ["1s", "2s", "3s", "1p", "2p", "3p"] as const;
-export const personSchema = z.enum(PERSONS);
+const personSchema = z.enum(PERSONS);
 export type Person = z.infer<typeof personSchema>;
 
 export const syllableSchema = z.object({ text: z.string(), isStressed: z.boolean() });

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-export const REGISTER_LABELS = [
+const REGISTER_LABELS = [
   "slang",
   "informal",
   "formal",

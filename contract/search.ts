@@ -28,7 +28,7 @@ export const reverseQuerySchema = z.object({
     .describe("First letter."),
 });
 
-export const reverseMatchSchema = wordSummarySchema.extend({
+const reverseMatchSchema = wordSummarySchema.extend({
   definition: z.string().describe("The text of the definition that matched."),
   highlights: z
     .array(z.object({ start: z.int(), end: z.int() }))

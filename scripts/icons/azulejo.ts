@@ -3,7 +3,7 @@
 export const TILE_SIZE = 1000;
 const EDGE = TILE_SIZE / 2;
 
-export type TileColors = { azulejo: string; glaze: string };
+type TileColors = { azulejo: string; glaze: string };
 
 function repeatOnFourSides(fragment: string): string {
   return [0, 90, 180, 270]

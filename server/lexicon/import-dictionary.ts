@@ -16,7 +16,7 @@ export type ImportOptions = SourceLocations &
   };
 
 type DictionaryCounts = { wordCount: number; definitionCount: number };
-export type ImportReport = DictionaryCounts & { failedSourceNames: SourceName[] };
+type ImportReport = DictionaryCounts & { failedSourceNames: SourceName[] };
 
 /** A source that loses more than this share and this count of its rows is taken to be truncated. */
 const MAX_ROW_LOSS = { share: 0.1, count: 100 };

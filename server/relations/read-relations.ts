@@ -8,7 +8,7 @@ import { MAX_GLOSS_LENGTH } from "../words/refresh-summaries";
 
 const GLOSS_TRUNCATION = { length: MAX_GLOSS_LENGTH, separator: /[,;:]? /, omission: "…" };
 
-export type WordRelations = Pick<WordEntry, "synonyms" | "antonyms" | "related">;
+type WordRelations = Pick<WordEntry, "synonyms" | "antonyms" | "related">;
 
 /**
  * Reads the relations of `wordId`, best first, except unpublished words and links that rest on a

@@ -18,7 +18,7 @@ export async function resolveWord<Word>(
   if (exactWord) {
     return { word: exactWord, matches: [] };
   }
-  const matches = (await findLemmas(database, text)).filter((match) => !match.isExternal);
+  const matches = await findLemmas(database, text);
   const word = matches[0] && (await readWord(matches[0].id));
   return word && { word, matches };
 }

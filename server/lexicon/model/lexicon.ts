@@ -62,7 +62,7 @@ export type Form = {
 };
 
 /** `share` is the estimated fraction of a token's occurrences that belong to `lemma`. */
-export type LemmaCandidate = { lemma: string; share: number };
+type LemmaCandidate = { lemma: string; share: number };
 
 /** Everything that the sources say, merged. Ranking steps read it and never change it. */
 export type Lexicon = {

@@ -43,10 +43,7 @@ async function stageDictionary(connection: ImportConnection, log: RankingOptions
 }
 
 /** Makes `staged.table` equal to its staged content. Returns the number of rows written. */
-export async function writeDifferences(
-  transaction: Database,
-  staged: StagedTable,
-): Promise<number> {
+async function writeDifferences(transaction: Database, staged: StagedTable): Promise<number> {
   const rowCount =
     (await staged.deleteObsoleteRows()) +
     (await staged.updateChangedRows()) +

@@ -8,7 +8,7 @@ type Grammar = { class: WordClass | null; gender: Gender | null };
 
 /** In the spelling of 1913. `usage` holds the source's abbreviations, such as "Bras. Deprec.". */
 export type HistoricalSense = Grammar & { text: string; usage: string };
-export type HistoricalEntry = { lemma: string; senses: HistoricalSense[] };
+type HistoricalEntry = { lemma: string; senses: HistoricalSense[] };
 
 const LETTER_FILE_NAME = /(^|\/)[A-Z]\.xml$/;
 

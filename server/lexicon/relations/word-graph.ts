@@ -24,7 +24,7 @@ export type SourceSignal =
   | `${"synonym" | "antonym" | "broader" | "narrower" | "part" | "whole" | "other"}Votes`;
 
 /** A link of ptlkb or of Wikcionário's lists. `value` is the number of resources that agree on it. */
-export type SourceLink = { target: WordNode; signal: SourceSignal; value: number };
+type SourceLink = { target: WordNode; signal: SourceSignal; value: number };
 
 /**
  * Decides where a word may be offered. "group" names people, "sensitive" may be obscene, and

@@ -13,7 +13,7 @@ import { readWikcionario } from "../readers/wikcionario/read-wikcionario";
 export type SourceName = "verbete" | OpenSourceName;
 
 /** `path` is relative to the lexicon directory. */
-export type SourceFile = { path: string; url: string };
+type SourceFile = { path: string; url: string };
 
 type Reader = {
   /** Increase it when `read` changes, so that the next import parses the unchanged files again. */

@@ -1,6 +1,6 @@
 import type { Database, Tables } from "../../database/connection";
 
-export type ImportVersion = Tables["import_versions"];
+type ImportVersion = Tables["import_versions"];
 
 export async function readImportVersions(database: Database): Promise<Map<string, ImportVersion>> {
   const versions = await database

@@ -8,7 +8,7 @@ const COPY_BATCH_SIZE = 1000;
 
 type ColumnName<Table extends keyof Tables> = keyof Selectable<Tables[Table]> & string;
 
-export type TableContent<Table extends keyof Tables, Column extends ColumnName<Table>> = {
+type TableContent<Table extends keyof Tables, Column extends ColumnName<Table>> = {
   table: Table;
   /** Non-null columns that identify a row. `rows` must be unique on them. */
   keyColumns: Column[];

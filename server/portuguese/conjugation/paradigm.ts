@@ -25,7 +25,7 @@ export const TENSES = [
   { key: "participle", mood: "participle", tense: "past" },
 ] as const satisfies readonly { key: string; mood: Mood; tense: Tense }[];
 
-export type TenseKey = (typeof TENSES)[number]["key"];
+type TenseKey = (typeof TENSES)[number]["key"];
 
 /** A finite tense has six cells, in the order of PERSONS; a non-finite one has a single cell. */
 export type Paradigm = Record<TenseKey, Cell[]>;
