@@ -1,8 +1,7 @@
 import { getBrasiliaDate } from "../../contract/brasilia-time";
 import type { Api, ServerContext } from "../context";
 import type { Database } from "../database/connection";
-
-const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;
+import { registerPeriodicTask } from "../periodic-task";
 
 /** Frees storage only: every query already ignores expired rows. */
 export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
@@ -13,10 +12,9 @@ export async function deleteExpiredRows(database: Database, now: Date): Promise<
 }
 
 export function registerExpiredRowCleanup(api: Api, { database, clock }: ServerContext): void {
-  const timer = setInterval(() => {
-    deleteExpiredRows(database, clock.now()).catch((error: unknown) =>
-      api.log.error(error, "Deleting expired rows failed"),
-    );
-  }, CLEANUP_INTERVAL_MS);
-  api.addHook("onClose", async () => clearInterval(timer));
+  registerPeriodicTask(api, clock, {
+    name: "Deleting expired rows",
+    intervalMinutes: 10,
+    run: (now) => deleteExpiredRows(database, now),
+  });
 }
