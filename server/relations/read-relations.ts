@@ -1,12 +1,9 @@
 import { sql } from "kysely";
-import truncate from "lodash/truncate";
 
 import type { ThesaurusWord, WordEntry } from "../../contract/words";
 import type { Database } from "../database/connection";
 import type { Relation } from "../database/tables/relations";
-import { MAX_GLOSS_LENGTH } from "../words/refresh-summaries";
-
-const GLOSS_TRUNCATION = { length: MAX_GLOSS_LENGTH, separator: /[,;:]? /, omission: "…" };
+import { truncateGloss } from "../words/gloss";
 
 type WordRelations = Pick<WordEntry, "synonyms" | "antonyms" | "related">;
 
@@ -45,7 +42,7 @@ export async function readRelations(database: Database, wordId: string): Promise
   for (const { kind, definitionId, labels, ...word } of rows) {
     if (kind === "synonym" || kind === "antonym") {
       const list = kind === "synonym" ? relations.synonyms : relations.antonyms;
-      list.push({ ...word, gloss: truncate(word.gloss, GLOSS_TRUNCATION), definitionId, labels });
+      list.push({ ...word, gloss: truncateGloss(word.gloss), definitionId, labels });
     } else {
       relations.related.push({ ...word, kind });
     }

@@ -2,9 +2,8 @@ import { type RawBuilder, sql } from "kysely";
 
 import type { Database } from "../database/connection";
 import { DEFINITION_ORDER } from "./definition-order";
+import { buildTruncatedGloss } from "./gloss";
 import { selectAffectedWordIds } from "./word-locks";
-
-export const MAX_GLOSS_LENGTH = 160;
 
 async function updateSummaries(
   transaction: Database,
@@ -16,11 +15,7 @@ async function updateSummaries(
       select
         words.id,
         best.id is not null as is_published,
-        case
-          when length(gloss.text) > ${MAX_GLOSS_LENGTH}
-            then regexp_replace(left(gloss.text, ${MAX_GLOSS_LENGTH}), '[,;:]? [^ ]*$', '') || '…'
-          else gloss.text
-        end as gloss,
+        ${buildTruncatedGloss(sql`gloss.text`)} as gloss,
         coalesce(best.class, words.class) as class,
         best.gender,
         coalesce(best.is_slang, false) as is_slang,

@@ -1,10 +1,9 @@
-import truncate from "lodash/truncate";
 import uniqBy from "lodash/uniqBy";
 
 import { getSearchKey } from "../../../contract/text";
 import type { Database } from "../../database/connection";
 import { groupToMap } from "../../group-to-map";
-import { MAX_GLOSS_LENGTH } from "../../words/refresh-summaries";
+import { truncateGloss } from "../../words/gloss";
 import { createModernizer } from "../external-words/create-modernizer";
 import { isPrejudiced } from "../external-words/prejudiced-senses";
 import type { Lexicon } from "../model/lexicon";
@@ -34,7 +33,7 @@ function createRow(lemma: string, allSenses: HistoricalSense[], { tokenFrequenci
     id: lemma,
     search_key: getSearchKey(lemma),
     frequency: roundFrequency(tokenFrequencies.get(lemma) ?? 0),
-    gloss: truncate(mainSense.text, { length: MAX_GLOSS_LENGTH, separator: /,? /, omission: "…" }),
+    gloss: truncateGloss(mainSense.text, /,? /),
     class: mainSense.class ?? "substantivo",
     gender: mainSense.gender,
     definitions: senses.map((sense) => ({ class: sense.class, text: sense.text })),
