@@ -3,44 +3,16 @@ import uniq from "lodash/uniq";
 
 import { getSearchKey } from "../../contract/text";
 import type { Database } from "../database/connection";
-import type { Lexicon } from "../lexicon/model/lexicon";
-import type { RankingStep } from "../lexicon/ranking/ranking-step";
-import { stageTable } from "../lexicon/storage/stage-table";
 import { listMainWords } from "./main-words";
 
 const INNER_SEPARATOR = /.[ -]./;
-/** Keeps casar from the terms of "casa de praia", and keeps both ir and ser for "foi". */
-const MIN_LEMMA_SHARE = 0.2;
 
-function listTermRows(wordId: string, listLemmas: (word: string) => string[]) {
+/** Lists the rows of `expression_terms` for `wordId`, and none for a simple word. */
+export function listTermRows(wordId: string, listLemmas: (word: string) => string[]) {
   const mainWords = INNER_SEPARATOR.test(wordId) ? listMainWords(wordId) : [];
   const terms = [...mainWords, ...mainWords.flatMap(listLemmas)].map(getSearchKey);
   return uniq(terms).map((term) => ({ term, word_id: wordId }));
 }
-
-function listImportedRows({ headwords, lemmatize }: Lexicon) {
-  const listLemmas = (word: string) =>
-    lemmatize(word)
-      .filter(({ share }) => share >= MIN_LEMMA_SHARE)
-      .map(({ lemma }) => lemma);
-  return [...headwords.keys()]
-    .flatMap((wordId) => listTermRows(wordId, listLemmas))
-    .map((row) => ({ ...row, is_from_member: false }));
-}
-
-export const expressionTermsStep: RankingStep = {
-  name: "expression terms",
-  version: 1,
-  stageTables: async (lexicon, connection) => [
-    await stageTable(connection, {
-      table: "expression_terms",
-      keyColumns: ["term", "word_id"],
-      valueColumns: ["is_from_member"],
-      rows: listImportedRows(lexicon),
-      scope: sql`not is_from_member`,
-    }),
-  ],
-};
 
 /** Indexes those of `wordIds` that are expressions which members added. */
 export async function insertMemberExpressionTerms(

@@ -1,7 +1,7 @@
 import { reverseStep } from "../../reverse/indexing/reverse-step";
-import { expressionTermsStep } from "../../search/expression-terms";
 import { relationsStep } from "../relations/relations-step";
 import { detailsStep } from "./details-step";
+import { expressionTermsStep } from "./expression-terms-step";
 import { externalWordsStep } from "./external-words-step";
 import { formsStep } from "./forms-step";
 import type { RankingStep } from "./ranking-step";
