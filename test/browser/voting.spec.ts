@@ -76,7 +76,7 @@ test("acceptance check 7: the fifth flag hides a definition", async ({
   expect(await statusQuery.execute()).toEqual([{ status: "hidden" }]);
 });
 
-test("a reader's vote goes through after sign-in", async ({ page }) => {
+test("a reader's vote is submitted after sign-in", async ({ page }) => {
   const definition = (await listDefinitions("molho"))[0]!;
   await page.goto("/word/molhos");
   const card = getCard(page, definition.text);
@@ -90,7 +90,10 @@ test("a reader's vote goes through after sign-in", async ({ page }) => {
   await expect.poll(async () => (await listDefinitions("molho"))[0]!.score).toBe(1);
 });
 
-test("a definition voted into the lead moves to the top", async ({ page, createSession }) => {
+test("a definition that gets the highest score moves to the top", async ({
+  page,
+  createSession,
+}) => {
   const definition = (await listDefinitions("sede"))[1]!;
   await storeSession(page, await createSession());
   await page.goto("/word/sede");

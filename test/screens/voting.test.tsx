@@ -116,7 +116,7 @@ test("on the member's own definition the buttons are disabled and say why", asyn
   expect(screen.getByText("Você não pode votar na sua própria definição.")).toBeOnTheScreen();
 });
 
-test("a reader's vote goes through after sign-in", async () => {
+test("a reader's vote is submitted after sign-in", async () => {
   const { definition } = await renderDefinitions([{ score: 3 }], { isSignedIn: false });
 
   await pressControl(VOTE_UP);

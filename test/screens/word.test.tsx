@@ -46,7 +46,7 @@ test.each(["e/ou", "d'água", "100%", "pagar mico", "ação"])("a link opens %s"
   expect(screen.getByText("Um sentido.")).toBeOnTheScreen();
 });
 
-test("a form's link lands on its lemma with a note", async () => {
+test("a form's link opens its lemma with a note", async () => {
   await renderApp("/word/fomos", { api: createAmbiguousFormApi() });
 
   expectHeading("ir");

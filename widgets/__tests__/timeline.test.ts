@@ -30,7 +30,7 @@ describe("the daily timeline", () => {
     expect(getLemmaAt(buildTimelinesAt("2027-03-10T22:30:00").day, localTime)).toBe(expectedLemma);
   });
 
-  test("keeps its last word after the picks run out", () => {
+  test("keeps its last word after the schedule ends", () => {
     const { day } = buildTimelinesAt("2027-05-01T12:00:00");
 
     expect(getLemmaAt(day, "2027-05-01T12:00:00")).toBe("word 2027-03-24");

@@ -146,7 +146,7 @@ describe("definitions", () => {
   });
 });
 
-test("the member's concurrent requests leave nothing behind", async () => {
+test("the member's concurrent requests leave no rows", async () => {
   const { id, wordId } = await createPublishedDefinition(server);
   const users = await createUsers(server, 10);
 

@@ -64,7 +64,7 @@ describe("attempts", () => {
     },
   );
 
-  test("a new code works after the previous one ran out of attempts", async () => {
+  test("a new code works after the previous one reached its attempt limit", async () => {
     await sendWrongCodes(5, await requestCode(server, email));
 
     expect((await verifyCode(server, email, await requestCode(server, email))).status).toBe(200);

@@ -38,13 +38,13 @@ test("groups the words of a new word's definition", async () => {
   });
 });
 
-test("takes a word that stands alone in the definition for a synonym", async () => {
+test("classifies a word that stands alone in the definition as a synonym", async () => {
   expect(await publishAndGetKinds("furdúncio", "Muito barulho; bagunça.")).toEqual({
     bagunça: "synonym",
   });
 });
 
-test("takes a negated word for an antonym", async () => {
+test("classifies a negated word as an antonym", async () => {
   expect(await publishAndGetKinds("agonieira", "Falta de sossego.")).toEqual({
     sossego: "antonym",
   });

@@ -67,7 +67,7 @@ describe("an inflected form", () => {
 });
 
 describe("accents", () => {
-  test("vovo offers both accent twins", async () => {
+  test("vovo offers both words that differ from it only by an accent", async () => {
     expect((await server.listSuggestedIds("vovo")).toSorted()).toEqual(["vovó", "vovô"]);
   });
 
@@ -98,7 +98,7 @@ describe("another spelling", () => {
     ["guarda chuva", "guarda-chuva"],
     ["guardachuva", "guarda-chuva"],
     ["A", "a"],
-  ])("%j arrives at %s", async (text, id) => {
+  ])("%j resolves to %s", async (text, id) => {
     const [suggestion] = await server.listSuggestions(text);
 
     expect(suggestion).toMatchObject({ id, match: expect.stringMatching(/exact|form/) });
@@ -110,7 +110,7 @@ describe("findLemmas", () => {
     ["carinho", "the diminutive of caro"],
     ["pacto", "a European spelling of pato"],
     ["mês", "the plural of me"],
-  ])("does not take the headword %s for %s", async (text) => {
+  ])("does not analyze the headword %s as %s", async (text) => {
     expect(await listLemmaIds(text)).toEqual([text]);
   });
 

@@ -45,7 +45,7 @@ test.each([
   ["pluvial", "family"],
   ["nuvem", "associated"],
   ["estiagem", "antonym"],
-])("leads back from %s to the entry that lists it, as %s", async (lemma, kind) => {
+])("links %s back to the entry that lists it, as %s", async (lemma, kind) => {
   expect(await getRelationKinds(server, lemma)).toMatchObject({ chuva: kind });
 });
 

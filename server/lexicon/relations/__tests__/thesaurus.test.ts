@@ -129,7 +129,7 @@ test("adds no synonym to an own entry that only ptlkb supports", async () => {
   expect(await findSynonym("quente", "calmo")).toBeUndefined();
 });
 
-test("does not take a diminutive for a synonym", async () => {
+test("does not classify a diminutive as a synonym", async () => {
   expect(await getRelationKinds(server, "casa")).not.toHaveProperty("casinha");
 });
 
