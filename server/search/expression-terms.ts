@@ -14,7 +14,7 @@ export function listTermRows(wordId: string, listLemmas: (word: string) => strin
   return uniq(terms).map((term) => ({ term, word_id: wordId }));
 }
 
-/** Indexes those of `wordIds` that are expressions which members added. */
+/** Indexes those of `wordIds` that are expressions which only members define. */
 export async function insertMemberExpressionTerms(
   transaction: Database,
   wordIds: string[],
@@ -32,7 +32,10 @@ export async function insertMemberExpressionTerms(
     await sql`
       insert into expression_terms (term, word_id, is_from_member)
       select unnest(${rows.map(({ term }) => term)}::text[]), id, true
-      from words where id = ${wordId} and is_member_word and is_published
+      from words
+      where id = ${wordId} and is_published and not exists (
+        select from definitions where word_id = words.id and source <> 'member' and not is_retired
+      )
       on conflict do nothing
     `.execute(transaction);
   }

@@ -1,10 +1,7 @@
 import { sql } from "kysely";
 
 import type { Database } from "../database/connection";
-import { refreshMemberRelations } from "../relations/member-relations";
-import { refreshMemberPostings } from "../reverse/member-postings";
-import { insertMemberExpressionTerms } from "../search/expression-terms";
-import { refreshMemberWordData } from "./member-word-data";
+import { refreshMemberIndexes } from "./member-indexes";
 import { refreshWordSummaries } from "./refresh-summaries";
 import type { WordChangeKind } from "./word-locks";
 
@@ -27,10 +24,7 @@ export async function refreshWords(
 ): Promise<void> {
   const changedWordIds = await refreshWordSummaries(transaction, wordIds, now);
   if (kind === "visibility") {
-    await refreshMemberWordData(transaction, wordIds);
-    await refreshMemberRelations(transaction, wordIds);
-    await insertMemberExpressionTerms(transaction, wordIds);
-    await refreshMemberPostings(transaction, wordIds);
+    await refreshMemberIndexes(transaction, wordIds);
   }
   if (kind === "visibility" || changedWordIds.length > 0) {
     await notifyDictionaryChanged(transaction);

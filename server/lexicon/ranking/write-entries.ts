@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 
 import type { Database } from "../../database/connection";
-import { refreshMemberWordData } from "../../words/member-word-data";
+import { refreshMemberIndexes } from "../../words/member-indexes";
 import { refreshWordSummaries, summarizeNewWords } from "../../words/refresh-summaries";
 import { lockWords } from "../../words/word-locks";
 import type { StagedEntries } from "./stage-entries";
@@ -45,6 +45,22 @@ export async function insertNewEntries(
   return newWordIds;
 }
 
+/** Retires the senses that left their source. Returns those of their words that members define. */
+async function retireDefinitions(
+  transaction: Database,
+  definitions: StagedTable,
+): Promise<string[]> {
+  const { rows } = await sql<{ word_id: string }>`
+    with retired as (
+      update definitions set is_retired = true where id in (select id from ${definitions.obsoleteKeys})
+      returning word_id
+    )
+    select distinct word_id from definitions
+    where source = 'member' and word_id in (select word_id from retired)
+  `.execute(transaction);
+  return rows.map((row) => row.word_id);
+}
+
 /** Updates and retires existing rows. Votes on the affected words wait from here until commit. */
 export async function updateExistingEntries(
   transaction: Database,
@@ -68,15 +84,9 @@ export async function updateExistingEntries(
       and (definitions.text, definitions.example) is distinct from (staged.text, staged.example)
   `.execute(transaction);
   await definitions.updateChangedRows();
-  const retired = await sql<{ word_id: string }>`
-    update definitions set is_retired = true where id in (select id from ${definitions.obsoleteKeys})
-    returning word_id
-  `.execute(transaction);
+  const memberDefinedWordIds = await retireDefinitions(transaction, definitions);
   await refreshWordSummaries(transaction, wordIds, now);
-  // A word that left the sources keeps its forms and rhyme if members have defined it.
-  await refreshMemberWordData(
-    transaction,
-    retired.rows.map((row) => row.word_id),
-  );
+  // What a retired sense gave its word must now derive from the members' definitions.
+  await refreshMemberIndexes(transaction, memberDefinedWordIds);
   return wordIds.length;
 }

@@ -98,3 +98,14 @@ test("replaces a member's relations when a source starts to define the word", as
   });
   expect(await getRelationKinds(server, "rolezão")).toEqual({ festa: "broader" });
 });
+
+test("derives a member's relations when the sources stop defining the word", async () => {
+  await importFixture(server, {
+    wikcionario: [...RECORDS, createRecord("arrasta", "noun", ["grande desordem"])],
+  });
+  await createPublishedDefinition(server, { wordId: "arrasta", text: "Festa com sanfona." });
+
+  await importFixture(server, { wikcionario: RECORDS });
+
+  expect(await getRelationKinds(server, "arrasta")).toEqual({ festa: "broader" });
+});
