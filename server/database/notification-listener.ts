@@ -33,7 +33,7 @@ export async function listenForNotifications(
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isStopped = false;
 
-  async function connect(): Promise<void> {
+  async function connectClient(): Promise<void> {
     client = new Client({ ...options.pool.options, query_timeout: HEARTBEAT_TIMEOUT_MS });
     client.on("notification", options.onNotification);
     // Every connection error is followed by "end", which reconnects.
@@ -52,12 +52,12 @@ export async function listenForNotifications(
   function scheduleReconnect(): void {
     if (!isStopped) {
       options.onConnectionChange(false);
-      reconnectTimer = setTimeout(connect, RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(connectClient, RECONNECT_DELAY_MS);
     }
   }
 
   forwardPoolNotifications(options);
-  await connect();
+  await connectClient();
   return async () => {
     isStopped = true;
     clearTimeout(reconnectTimer);

@@ -6,7 +6,7 @@ import { rankDictionary, type RankingOptions } from "./ranking/rank-dictionary";
 import { locateSource, type SourceInput, type SourceLocations } from "./sources/locate-source";
 import { SOURCE_NAMES, type SourceName } from "./sources/manifest";
 import { replaceSourceRows } from "./sources/source-rows";
-import { type ImportConnection, withImportConnection } from "./storage/import-connection";
+import { type ImportConnection, runInImportConnection } from "./storage/import-connection";
 import { readImportVersions } from "./storage/import-versions";
 
 export type ImportOptions = SourceLocations &
@@ -78,7 +78,7 @@ async function countEntries(database: Database): Promise<DictionaryCounts> {
  * `isForced` does both regardless of changes.
  */
 export function importDictionary(pool: Pool, options: ImportOptions): Promise<ImportReport> {
-  return withImportConnection(pool, async (connection) => {
+  return runInImportConnection(pool, async (connection) => {
     const failedSourceNames = await importSources(connection, options);
     await rankDictionary(connection, options);
     return { ...(await countEntries(connection.database)), failedSourceNames };

@@ -5,7 +5,7 @@ import {
   listDefinitions,
   publishDefinition,
   submitDefinition,
-  voteUp,
+  castUpvote,
 } from "./support/contributions";
 import { expect, expectAccessible, storeSession, test } from "./support/fixtures";
 import { requestCode } from "./support/sign-in";
@@ -18,7 +18,7 @@ test("acceptance check 3: a vote raises the score and a second press removes it"
 }) => {
   const definition = (await listDefinitions("bicicleta"))[0]!;
   for (let voteCount = 0; voteCount < 3; voteCount++) {
-    await voteUp(await createSession(), definition);
+    await castUpvote(await createSession(), definition);
   }
   await storeSession(page, await createSession());
   await page.goto("/word/bicicleta");

@@ -7,7 +7,7 @@ import type { Database } from "../../database/connection";
 export type ImportConnection = { client: PoolClient; database: Database };
 
 /** Runs `task` on a dedicated session, after any other import on the database has finished. */
-export async function withImportConnection<Result>(
+export async function runInImportConnection<Result>(
   pool: Pool,
   task: (connection: ImportConnection) => Promise<Result>,
 ): Promise<Result> {

@@ -22,7 +22,7 @@ export function flagAsSpam({ token }: Session, { id }: Definition) {
   return apiClient.request("createFlag", { body }, { token, language: "pt" });
 }
 
-export function voteUp({ token }: Session, { id }: Definition) {
+export function castUpvote({ token }: Session, { id }: Definition) {
   const body = { definitionId: id, value: 1 } as const;
   return apiClient.request("putVote", { body }, { token, language: "pt" });
 }
