@@ -11,14 +11,13 @@ import { importDictionary, type ImportOptions } from "../../server/lexicon/impor
 import { type Collection, COLLECTIONS } from "../../server/lexicon/own-entries/entry-schema";
 import type { RawRecord, RawSense } from "../../server/lexicon/readers/wikcionario/types";
 import { SOURCE_FILES, SOURCE_NAMES } from "../../server/lexicon/sources/manifest";
+import { IMPORT_TIME } from "./insert-word";
 
 /** Each open source is given as the lines of its file, in that source's own format. */
 export type DictionaryFixture = Partial<Record<OpenSourceName, string[]>> & {
   /** The YAML of our own entries, by collection. */
   verbete?: Partial<Record<Collection, string>>;
 };
-
-const IMPORT_TIME = new Date("2027-01-01T12:00:00Z");
 
 /** Builds one line of the Wikcionário file. A string in `senses` is a gloss. */
 export function createRecord(

@@ -1,6 +1,7 @@
 import { stringify } from "yaml";
 
 import type { WordEntry } from "../../contract/words";
+import { parseWordList } from "../../server/portuguese/word-list";
 import type { TestServer } from "./test-server";
 
 /** Builds the YAML of an own entry. `sense` and `fields` are merged into its main sense and into it. */
@@ -15,10 +16,7 @@ export function createOwnEntry(
 
 /** Builds lines of the frequency list that make `lemmas` common words. */
 export function createFrequencyLines(lemmas: string): string[] {
-  return lemmas
-    .trim()
-    .split(/\s+/)
-    .map((lemma) => `${lemma} 1000`);
+  return parseWordList(lemmas).map((lemma) => `${lemma} 1000`);
 }
 
 export async function getEntry(server: TestServer, wordId: string): Promise<WordEntry> {

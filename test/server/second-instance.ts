@@ -1,5 +1,6 @@
 import { buildApp, type AppOptions } from "../../server/app";
 import { createPool } from "../../server/database/connection";
+import { createRecordingMailer, createRequester } from "./test-app";
 import { TEST_SETTINGS, type TestServer } from "./test-server";
 
 /** Builds another app with its own pool. It shares the database, clock and mailbox of `server`. */
@@ -10,7 +11,7 @@ export async function createSecondInstance(
   const pool = createPool(server.databaseUrl);
   const app = await buildApp({
     pool,
-    mailer: { send: async (mail) => void server.sentMails.push(mail) },
+    mailer: createRecordingMailer(server.sentMails),
     clock: server.clock,
     settings: TEST_SETTINGS,
     logLevel: "silent",
@@ -19,15 +20,7 @@ export async function createSecondInstance(
   return {
     ...server,
     app,
-    async request(method, path, { user, body, headers } = {}) {
-      const response = await app.inject({
-        method,
-        url: `/api${path}`,
-        body,
-        headers: user ? { ...headers, authorization: `Bearer ${user.token}` } : headers,
-      });
-      return { status: response.statusCode, body: response.json() };
-    },
+    request: createRequester(app),
     async close() {
       await app.close();
       await pool.end();

@@ -1,8 +1,7 @@
-import type { InjectOptions } from "fastify";
-
 import { buildApp } from "../../server/app";
 import type { AppSettings, Mail } from "../../server/context";
 import { insertUser } from "../../dev/server/insert-user";
+import { createRecordingMailer, createRequester } from "./test-app";
 import { createTestDatabase } from "./test-database";
 
 export const TEST_SETTINGS: AppSettings = {
@@ -28,27 +27,11 @@ export async function createTestServer(settings: Partial<AppSettings> = {}) {
   };
   const app = await buildApp({
     pool: connection.pool,
-    mailer: { send: async (mail) => void sentMails.push(mail) },
+    mailer: createRecordingMailer(sentMails),
     clock,
     settings: { ...TEST_SETTINGS, ...settings },
     logLevel: "silent",
   });
-
-  /** Sends a request to `path` under /api, as `options.user` or as a reader. */
-  async function request(
-    method: InjectOptions["method"],
-    path: string,
-    options: { user?: TestUser; body?: object; headers?: Record<string, string> } = {},
-  ) {
-    const authorization = options.user && { authorization: `Bearer ${options.user.token}` };
-    const response = await app.inject({
-      method,
-      url: `/api${path}`,
-      body: options.body,
-      headers: { ...authorization, ...options.headers },
-    });
-    return { status: response.statusCode, body: response.json() };
-  }
 
   function createUser(role: "member" | "moderator" = "member"): Promise<TestUser> {
     return insertUser(connection.database, role, clock.now());
@@ -59,5 +42,5 @@ export async function createTestServer(settings: Partial<AppSettings> = {}) {
     await drop();
   }
 
-  return { ...connection, app, clock, sentMails, request, createUser, close };
+  return { ...connection, app, clock, sentMails, request: createRequester(app), createUser, close };
 }
