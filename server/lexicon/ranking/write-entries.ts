@@ -4,6 +4,7 @@ import type { Database } from "../../database/connection";
 import { refreshMemberIndexes } from "../../words/member-indexes";
 import { refreshWordSummaries, summarizeNewWords } from "../../words/refresh-summaries";
 import { lockWords } from "../../words/word-locks";
+import type { StagedTable } from "../storage/stage-table";
 import type { StagedEntries } from "./stage-entries";
 
 /** Inserts new words and definitions, which locks no existing row. Returns the new word ids. */
