@@ -1,4 +1,5 @@
 import { type RawBuilder, sql } from "kysely";
+import upperFirst from "lodash/upperFirst";
 
 import { MAX_SUGGESTIONS } from "../../contract/limits";
 import { type Candidate, getCandidateWeight } from "./candidates";
@@ -31,9 +32,11 @@ function buildHeadwordLookup({ key }: SearchQuery, condition: RawBuilder<boolean
 
 function hasTypedMarks({ spelling, normalized, key }: SearchQuery): RawBuilder<boolean> {
   const hasSeparator = normalized !== key;
-  return hasSeparator
-    ? sql`starts_with(replace(normalized, '-', ' '), ${replaceHyphens(normalized)})`
-    : sql`starts_with(lower(id), ${spelling})`;
+  if (hasSeparator) {
+    return sql`starts_with(replace(normalized, '-', ' '), ${replaceHyphens(normalized)})`;
+  }
+  // In the "C" collation, lower() does not convert an accented initial, as in África.
+  return sql`(starts_with(lower(id), ${spelling}) or starts_with(id, ${upperFirst(spelling)}))`;
 }
 
 function buildLongPrefixLookups({ key }: SearchQuery): Lookup[] {

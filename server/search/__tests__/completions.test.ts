@@ -1,3 +1,5 @@
+import { insertWord } from "../../../test/server/insert-word";
+import { insertNumberedWords } from "../../../test/server/word-fixtures";
 import { createSearchServer, type SearchServer } from "./search-fixture";
 
 let server: SearchServer;
@@ -89,4 +91,11 @@ describe("an external word", () => {
       { id: "tourear", match, isExternal: true },
     ]);
   });
+});
+
+test("an accented prefix finds a capitalized name among ten commoner completions", async () => {
+  await insertNumberedWords(server.database, "afeto", 10, { frequency: 100 });
+  await insertWord(server.database, "África", ["Continente."], { class: "nome próprio" });
+
+  expect(await server.listSuggestedIds("áf")).toContain("África");
 });
