@@ -15,7 +15,7 @@ const PULSE_SCALE = 1.3;
 const PULSE_TIMING = { duration: 110 };
 
 type VoteButtonProps = {
-  icon: "castUpvote" | "voteDown";
+  icon: "voteUp" | "voteDown";
   label: string;
   isSelected: boolean;
   isDisabled: boolean;

@@ -17,7 +17,7 @@ export function VoteControl({ definition, isDisabled }: VoteControlProps) {
   return (
     <View style={[styles.control, { backgroundColor: colors.page }]}>
       <VoteButton
-        icon="castUpvote"
+        icon="voteUp"
         label={t("vote.up")}
         isSelected={myVote === 1}
         isDisabled={isDisabled}

@@ -59,7 +59,7 @@ const symbols = {
     glyph: "\ue8db",
     isFilled: true,
   },
-  castUpvote: { ios: "hand.thumbsup", material: "thumb_up", glyph: "\ue8dc" },
+  voteUp: { ios: "hand.thumbsup", material: "thumb_up", glyph: "\ue8dc" },
   voteUpFilled: {
     ios: "hand.thumbsup.fill",
     material: "thumb_up",
