@@ -14,7 +14,7 @@ export type Candidate = Pick<Posting, "anchorId" | "prior"> & {
 };
 
 /**
- * The sums of the postings, as parallel arrays: an object per word doubles the time of a search.
+ * The sums of the postings, as parallel arrays: an object per word costs milliseconds per search.
  * The evidence of a word for a term is at `wordIndex * termCount + termIndex`.
  */
 type Tally = {
@@ -25,7 +25,7 @@ type Tally = {
   definitionEvidence: Float32Array;
 };
 
-const MAX_CANDIDATES = 100;
+const MAX_CANDIDATES = 90;
 /** Estimates of what the word's best sense will earn for its class and phrasing. */
 const TRAIT_SCORES = { impliedClass: 2.5, person: 5 };
 

@@ -11,6 +11,7 @@ const QUESTION_FRAMES = [
   /^qual (e )?(o nome|a palavra|o termo) /,
   /^(palavra|termo) (para|pra|que significa|que quer dizer) /,
   /^sinonimos? de /,
+  /^o que /,
 ];
 const PERSON_NOUNS = parseWordList(`
   quem pessoa alguem individuo sujeito homem mulher profissional especialista funcionari[oa]

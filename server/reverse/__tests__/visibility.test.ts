@@ -89,6 +89,15 @@ describe("a member's definition", () => {
     expect(await listResultIds(server, "gelado")).toEqual([]);
   });
 
+  test("still counts when another definition of its word is hidden", async () => {
+    await createPublishedDefinition(server, SUBMISSION);
+    const { id } = await createPublishedDefinition(server, { wordId: SUBMISSION.wordId });
+
+    await addFlags(server, id, FLAG_COUNT_THRESHOLD);
+
+    expect(await listResultIds(server, "gelado")).toEqual(["sacolé"]);
+  });
+
   test("stops counting when its author deletes it", async () => {
     const { id, author } = await createPublishedDefinition(server, SUBMISSION);
 

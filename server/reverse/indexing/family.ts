@@ -7,7 +7,7 @@ const ROOT_LENGTH = 4;
 
 /**
  * Keeps the links between terms that share a stem, except opposites such as feliz and infeliz.
- * The terms of a loose link must also share a root as it is spelled: pessoa defines pescador.
+ * The terms of a loose link must also share a root as it is spelled, which pessoa and pescador do not.
  */
 export function findFamilyLinks(
   terms: string[],
@@ -18,24 +18,26 @@ export function findFamilyLinks(
     const lemma = terms[index] ?? "";
     return { lemma, stems: listStems(lemma) };
   });
-  const containsRoot = (term: number, other: number) => terms[term]?.includes(roots[other] ?? "");
 
-  const candidates = SparseMatrix.sum(links.loose.shape, [
-    [links.derivational, 1],
-    [
-      links.loose.map((_, row, column) =>
-        containsRoot(row, column) || containsRoot(column, row) ? 1 : 0,
-      ),
-      1,
-    ],
-  ]);
-  return candidates.map((_, row, column) => {
-    const first = getStemmedWord(row);
-    const second = getStemmedWord(column);
-    return row !== column &&
+  function containsRoot(term: number, other: number): boolean {
+    return (terms[term] ?? "").includes(roots[other] ?? "");
+  }
+
+  function isFamily(firstIndex: number, secondIndex: number): boolean {
+    const first = getStemmedWord(firstIndex);
+    const second = getStemmedWord(secondIndex);
+    return (
+      first !== second &&
       sharesStem(first, second) &&
       !differsByNegativePrefix(first.lemma, second.lemma)
-      ? 1
-      : 0;
-  });
+    );
+  }
+
+  const rootLinks = links.loose.map((_, row, column) =>
+    Number(containsRoot(row, column) || containsRoot(column, row)),
+  );
+  return SparseMatrix.sum(rootLinks.shape, [
+    [links.derivational, 1],
+    [rootLinks, 1],
+  ]).map((_, row, column) => Number(isFamily(row, column)));
 }

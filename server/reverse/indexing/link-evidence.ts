@@ -9,7 +9,7 @@ import { saturate } from "./saturate";
 import { getSenseWeight } from "./sense-weight";
 import { SparseMatrix } from "./sparse-matrix";
 
-/** How the sources link words. Each matrix has a row and a column per word, with values up to 1. */
+/** How the sources link words. Each matrix has a row and a column per word. */
 export type LinkEvidence = {
   synonyms: SparseMatrix;
   antonyms: SparseMatrix;

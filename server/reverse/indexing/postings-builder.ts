@@ -22,7 +22,7 @@ function invertMatrix(matrix: SparseMatrix, words: IndexedWord[]): SparseMatrix 
   );
 }
 
-/** Sorts by descending score. Packing an index below its score avoids a comparator, which is 5 times slower. */
+/** Sorts by descending score. Each key packs a score and an index, so that no comparator is called. */
 function sortByScore(
   indexes: number[],
   indexLimit: number,

@@ -90,7 +90,7 @@ export class SparseMatrix {
     return SparseMatrix.sum(shape, [[unmerged, 1]]);
   }
 
-  /** A counting sort: the first call of `fill` measures the rows and the second writes them. */
+  /** Does not merge entries of one cell. The first call of `fill` measures the rows and the second writes them. */
   static fromUniqueEntries(shape: Shape, fill: (add: EntryVisitor) => void): SparseMatrix {
     const rowStarts = new Uint32Array(shape.rowCount + 1);
     fill((row) => {
