@@ -26,9 +26,8 @@ export function RelatedTab({ entry, onOpenDefinitions }: RelatedTabProps) {
     <>
       <WordTrail currentLemma={entry.lemma} isFirstRender={isFirstRender} />
       {isFirstRender ? groups.slice(0, FIRST_RENDER_GROUP_COUNT) : groups}
-      {entry.related.length > 0 ? (
-        <Footnote text={t("peekHint")} />
-      ) : (
+      {groups.length > 0 && !isFirstRender && <Footnote text={t("peekHint")} />}
+      {groups.length === 0 && (
         <EmptyState icon="related" title={t("emptyTitle")} message={t("emptyMessage")}>
           <Button label={t("openDefinitions")} onPress={onOpenDefinitions} />
         </EmptyState>

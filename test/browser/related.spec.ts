@@ -39,6 +39,8 @@ test("Back restores the tab and the scroll position", async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto("/word/chuva");
   await page.getByRole("tab", { name: "Relacionadas" }).click();
+  // The hint mounts together with the last group.
+  await expect(page.getByText("Toque e segure uma palavra")).toBeAttached();
   const lastChip = page.getByRole("tabpanel").getByRole("link").last();
   await lastChip.scrollIntoViewIfNeeded();
   const expectedTop = (await page.getByRole("tabpanel").boundingBox())!.y;
