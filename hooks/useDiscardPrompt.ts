@@ -3,8 +3,18 @@ import { usePreventRemove, type NavigationAction } from "expo-router/react-navig
 import { useEffect, useState } from "react";
 import { Keyboard, Platform } from "react-native";
 
+import { goBack } from "../services/navigation";
+
 function preventUnload(event: BeforeUnloadEvent): void {
   event.preventDefault();
+}
+
+/** The browser's Back resets the router's root state, which bypasses `usePreventRemove`. */
+function replaceTraversalWithGoBack(event: NavigateEvent): void {
+  if (event.navigationType === "traverse" && event.cancelable) {
+    event.preventDefault();
+    goBack();
+  }
 }
 
 /** Blocks leaving the screen while `hasUnsavedChanges`. Returns a prompt after a blocked attempt. */
@@ -22,7 +32,12 @@ export function useDiscardPrompt(hasUnsavedChanges: boolean) {
       return undefined;
     }
     window.addEventListener("beforeunload", preventUnload);
-    return () => window.removeEventListener("beforeunload", preventUnload);
+    // Older browsers lack the Navigation API.
+    window.navigation?.addEventListener("navigate", replaceTraversalWithGoBack);
+    return () => {
+      window.removeEventListener("beforeunload", preventUnload);
+      window.navigation?.removeEventListener("navigate", replaceTraversalWithGoBack);
+    };
   }, [hasUnsavedChanges]);
 
   if (!blockedAction) {

@@ -62,7 +62,9 @@ test("the browser's back button asks before discarding text", async ({ page, cre
   await storeSession(page, await createSession());
   await writeDefinition(page, "vassoura", "Um rascunho");
 
-  await page.goBack();
+  // page.goBack would wait for the navigation that the form cancels.
+  await page.evaluate(() => history.back());
+  await expect(page.getByRole("dialog")).toBeVisible();
   await expectAccessible(page);
   await page.getByRole("button", { name: "Continuar escrevendo" }).click();
   await expect(page.getByRole("textbox", { name: "Definição" })).toHaveValue("Um rascunho");
