@@ -1,4 +1,6 @@
 import { sql } from "kysely";
+import orderBy from "lodash/orderBy";
+import partition from "lodash/partition";
 import uniq from "lodash/uniq";
 
 import { MAX_SUGGESTIONS } from "../../contract/limits";
@@ -14,6 +16,8 @@ import type { SearchQuery } from "./search-query";
 /** Two plain letters are far more often the start of a word than a word of an expression. */
 const MIN_PLAIN_QUERY_LENGTH = 3;
 const OTHER_FORM_FACTOR = 0.3;
+/** Keeps a form such as fomos from filling the list with expressions of ir. */
+const MAX_OTHER_FORM_COUNT = 3;
 
 /** Finds the expressions that have every main word of `query`, in any order and inflection. */
 export function buildExpressionLookups(
@@ -51,9 +55,16 @@ export function buildExpressionLookups(
 
 export function scoreExpressions(query: SearchQuery, candidates: Candidate[]): Match[] {
   const typedWords = listMainWords(query.normalized);
-  return candidates.map((candidate) => {
-    const words = listMainWords(normalizeText(candidate.id));
-    const hasTypedWords = typedWords.every((word) => words.includes(word));
-    return { ...candidate, score: candidate.lemmaWeight * (hasTypedWords ? 1 : OTHER_FORM_FACTOR) };
+  const [typedFormCandidates, otherFormCandidates] = partition(candidates, ({ id }) => {
+    const words = listMainWords(normalizeText(id));
+    return typedWords.every((word) => words.includes(word));
   });
+  // A name does not inflect, so lindíssima is no way to ask for Campos Lindos.
+  const otherFormMatches = otherFormCandidates
+    .filter((candidate) => candidate.class !== "nome próprio")
+    .map((candidate) => ({ ...candidate, score: candidate.lemmaWeight * OTHER_FORM_FACTOR }));
+  return [
+    ...typedFormCandidates.map((candidate) => ({ ...candidate, score: candidate.lemmaWeight })),
+    ...orderBy(otherFormMatches, ["score", "id"], "desc").slice(0, MAX_OTHER_FORM_COUNT),
+  ];
 }

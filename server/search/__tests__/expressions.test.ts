@@ -38,3 +38,9 @@ test("an expression is listed although its word has ten commoner completions", a
 
   expect(await server.listSuggestedIds("balde")).toContain("chutar o balde");
 });
+
+test("a form lists only three of the expressions of its lemma", async () => {
+  const suggestions = await server.listSuggestions("queremos");
+
+  expect(suggestions.filter(({ match }) => match === "expression")).toHaveLength(3);
+});

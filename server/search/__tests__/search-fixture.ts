@@ -21,6 +21,10 @@ const EXPRESSIONS = [
   "de repente",
   "pagar mico",
   "de supetão",
+  "querer bem",
+  "querer mal",
+  "querer distância",
+  "sem querer",
 ];
 
 /** The counts add up to about a million, so each is also a frequency per million words. */
