@@ -1,4 +1,5 @@
 import { millisecondsInHour } from "date-fns/constants";
+import { sql } from "kysely";
 
 import { getBrasiliaDate } from "../../contract/brasilia-time";
 import type { Database } from "../database/connection";
@@ -42,6 +43,9 @@ async function findInitialWord(database: Database) {
     .where("words.is_slang", "=", true)
     .where("words.class", "=", "substantivo")
     .orderBy("words.frequency", "desc")
+    // Every frequency is 0 until the open sources are imported. Loanwords then go last.
+    .orderBy(sql`words.syllables = '[]'`)
+    .orderBy("words.shuffle_key")
     .limit(1)
     .executeTakeFirst();
   return slangWord ?? selectLatestWords(database).select("words.id").limit(1).executeTakeFirst();
