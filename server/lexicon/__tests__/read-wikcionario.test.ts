@@ -53,6 +53,7 @@ test.each([
   [["Do latim *cattu."], "Do latim *cattu."],
   [["De 1 e 2: do latim sol"], "Do latim sol."],
   [["Substantivo (2):"], null],
+  [["Do latim causa⁽ˡᵃ⁾., por via popular"], "Do latim causa, por via popular."],
 ])("cleans the etymology %j", async (etymology_texts, expected) => {
   const [entry] = await readRows(createRecord("coisa", "noun", ["objeto"], { etymology_texts }));
 

@@ -27,7 +27,7 @@ async function* streamOwnEntries(entriesDirectory: string) {
 
 export const READERS = {
   verbete: { version: 1, read: streamOwnEntries },
-  wikcionario: { version: 4, read: readWikcionario },
+  wikcionario: { version: 5, read: readWikcionario },
   dicionarioAberto: { version: 2, read: readDicionarioAberto },
   tatoeba: { version: 1, read: readTatoeba },
   ptlkb: { version: 1, read: readPtlkb },
