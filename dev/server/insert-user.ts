@@ -9,11 +9,17 @@ export async function insertUser(
   database: Database,
   role: User["role"],
   now: Date,
-  profile = { email: `${randomUUID()}@verbete.example`, displayName: `Test ${role}` },
+  profile?: Pick<User, "email" | "displayName">,
 ) {
   const { id } = await database
     .insertInto("users")
-    .values({ email: profile.email, display_name: profile.displayName, role, created_at: now })
+    .values({
+      email: profile?.email ?? `${randomUUID()}@verbete.example`,
+      display_name: profile?.displayName ?? `Test ${role}`,
+      has_default_name: !profile,
+      role,
+      created_at: now,
+    })
     .returning("id")
     .executeTakeFirstOrThrow();
   return { id, token: await createSession(database, id, now) };
