@@ -11,7 +11,7 @@ import { parseSearchQuery } from "../search/search-query";
 import type { Token } from "./tokens";
 
 /** A lemma that a token may be a form of. `likelihood` is 1 for the likeliest. */
-export type Reading = { term: string; likelihood: number; isInfinitive: boolean };
+type Reading = { term: string; likelihood: number; isInfinitive: boolean };
 export type Readings = [likeliest: Reading, ...others: Reading[]];
 
 /** The frequencies come from dialogue, which has more conjugated verbs than a description has. */

@@ -5,7 +5,7 @@ import type { DefinedWord, WordFinder } from "../../lexicon/relations/word-finde
 import { GROUP_TERMS } from "../group-terms";
 import type { Corpus } from "./corpus";
 import { findFamilyLinks } from "./family";
-import { saturate } from "./saturate";
+import { applySaturation } from "./saturation";
 import { getSenseWeight } from "./sense-weight";
 import { SparseMatrix } from "./sparse-matrix";
 
@@ -109,7 +109,7 @@ function buildThesaurus(
   // The sources equate the names of some groups with insults.
   const isGroupTerm = corpus.terms.map((term) => GROUP_TERMS.has(term));
   return addReverseLinks(links).map((votes, word, target) =>
-    isGroupTerm[word] === isGroupTerm[target] ? saturate(votes, MIDPOINT_VOTES[kind]) : 0,
+    isGroupTerm[word] === isGroupTerm[target] ? applySaturation(votes, MIDPOINT_VOTES[kind]) : 0,
   );
 }
 
@@ -154,12 +154,12 @@ export function collectLinkEvidence(
     antonyms: buildThesaurus(lexicon, corpus, "antonyms"),
     broaderWords: buildLinkMatrix(corpus, listTripleLinks(lexicon, /^HIPERONIMO/))
       .transpose()
-      .map((votes) => saturate(votes, MIDPOINT_VOTES.broaderWords)),
+      .map((votes) => applySaturation(votes, MIDPOINT_VOTES.broaderWords)),
     family: addReverseLinks(findFamilyLinks(corpus.terms, { derivational, loose })),
     registers: buildLinkMatrix(corpus, listSlangLinks(lexicon)),
     listingEntries,
     siblings: SparseMatrix.fromRows(shape, (word, { addRow }) =>
       listingEntries.forEachInRow(word, (entry) => addRow(listedWords, entry, 1)),
-    ).map((votes) => saturate(votes, MIDPOINT_VOTES.siblings)),
+    ).map((votes) => applySaturation(votes, MIDPOINT_VOTES.siblings)),
   };
 }

@@ -1,5 +1,5 @@
 import type { Corpus, WordText } from "./corpus";
-import { saturate } from "./saturate";
+import { applySaturation } from "./saturation";
 import { SparseMatrix } from "./sparse-matrix";
 
 /** What the texts say. Each matrix has a row per word and a column per term, with values up to 1. */
@@ -69,8 +69,8 @@ function measureCooccurrences(corpus: Corpus): SparseMatrix {
     .map((count, term, other) => {
       const expectedCount = ((pairCounts[term] ?? 0) * (pairCounts[other] ?? 0)) / totalPairCount;
       const information = term === other ? 0 : Math.max(0, Math.log(count / expectedCount));
-      return saturate(
-        information * saturate(count, MIDPOINTS.cooccurrenceCount),
+      return applySaturation(
+        information * applySaturation(count, MIDPOINTS.cooccurrenceCount),
         MIDPOINTS.mutualInformation,
       );
     })
@@ -103,7 +103,7 @@ export function collectTextEvidence(corpus: Corpus): TextEvidence {
   const meanings = SparseMatrix.sum(definitions.shape, [
     [buildTextMatrix(corpus, listNeutralDefinitions(corpus)), 1],
     [historicalDefinitions, HISTORICAL_MEANING_WEIGHT],
-  ]).map((weight) => saturate(weight, MIDPOINTS.meaning));
+  ]).map((weight) => applySaturation(weight, MIDPOINTS.meaning));
   const usageCounts = definitions.transpose().sumRows(() => 1);
   const rarities = usageCounts.map((count) =>
     Math.log1p(corpus.indexesByLemma.size / (count + USAGE_COUNT_SMOOTHING)),

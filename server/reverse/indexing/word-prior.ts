@@ -21,7 +21,7 @@ const FAMILIAR_FREQUENCY = 10;
 const FAMILIAR_USAGE_COUNT = 15;
 const CONTEXT_SIZE_SMOOTHING = 4;
 
-export type WordStatistics = {
+type WordStatistics = {
   /** The number of words whose definitions use the word. */
   usageCount: number;
   /** The sum of the squared strengths of the word's terms. A large context matches by chance. */
