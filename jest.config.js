@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const SERVER_TESTS = [
   "<rootDir>/{server,contract,bench,scripts}/**/__tests__/**/*.test.ts",
   "<rootDir>/dev/server/**/__tests__/**/*.test.ts",
@@ -24,6 +26,8 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // More workers could exceed PostgreSQL's default limit of 100 connections.
+  maxWorkers: Math.min(3, availableParallelism()),
   // Each app suite leaves a copy of React Native in its worker, so workers are recycled.
   workerIdleMemoryLimit: "1GB",
   projects: [

@@ -7,6 +7,8 @@ export default defineConfig({
   testDir: "test/browser",
   outputDir: `${OUTPUT_DIRECTORY}/results`,
   reporter: "list",
+  // All workers share one address, and so one rate limit.
+  workers: 2,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   use: {
