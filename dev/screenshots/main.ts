@@ -6,6 +6,7 @@ import { createApiClient } from "../../services/api-client";
 import { getChromiumLaunchOptions } from "../chromium";
 import { DEMO_MODERATOR } from "../server/demo-accounts";
 import { readDevSettings } from "../server/dev-settings";
+import { createSessionStorageItem } from "../session-storage-item";
 import { SCREENS_BY_THEME, type OpenScreen } from "./screens";
 
 const OUTPUT_DIRECTORY = "docs/screenshots";
@@ -39,9 +40,7 @@ async function signInAsModerator(): Promise<Session> {
 }
 
 function createPhoneContext(browser: Browser, colorScheme: "light" | "dark", session: Session) {
-  const localStorage = [
-    { name: "verbete.session", value: JSON.stringify({ state: { session }, version: 1 }) },
-  ];
+  const localStorage = [createSessionStorageItem(session)];
   return browser.newContext({
     baseURL: appUrl,
     locale: "pt-BR",

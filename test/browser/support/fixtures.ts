@@ -4,6 +4,7 @@ import { expect, test as base, type Page } from "@playwright/test";
 import type { Session } from "../../../contract/accounts";
 import { createDatabase, createPool, type Database } from "../../../server/database/connection";
 import { insertUser } from "../../../dev/server/insert-user";
+import { createSessionStorageItem } from "../../../dev/session-storage-item";
 import { DATABASE_URL } from "./environment";
 
 export { expect };
@@ -51,8 +52,8 @@ export const test = base.extend<Fixtures>({
 export async function storeSession(page: Page, session: Session) {
   await page.goto("/api/health");
   await page.evaluate(
-    (value) => localStorage.setItem("verbete.session", value),
-    JSON.stringify({ state: { session }, version: 1 }),
+    ({ name, value }) => localStorage.setItem(name, value),
+    createSessionStorageItem(session),
   );
 }
 
