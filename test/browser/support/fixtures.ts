@@ -57,10 +57,20 @@ export async function storeSession(page: Page, session: Session) {
   );
 }
 
+/** Makes current and later CSS animations end at once, so that axe never measures a partial fade. */
+async function finishAnimations(page: Page) {
+  await page.evaluate(async () => {
+    const styleSheet = new CSSStyleSheet();
+    styleSheet.replaceSync("* { animation-duration: 0s !important }");
+    document.adoptedStyleSheets = [styleSheet];
+    // Reanimated starts an entrance one frame after mount, and shows the element in the next.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  });
+}
+
 export async function expectAccessible(page: Page) {
-  await page.waitForFunction(() =>
-    document.getAnimations().every(({ playState }) => playState !== "running"),
-  );
+  await finishAnimations(page);
   const { violations } = await new AxeBuilder({ page }).analyze();
   expect(
     violations.map(({ id, nodes }) => ({ id, elements: nodes.map(({ html }) => html) })),
