@@ -26,12 +26,15 @@ export function cleanLemma(text: string): string {
 }
 
 export function removeAccents(text: string): string {
+  if (LOWERCASE_ASCII_WORD.test(text)) {
+    return text;
+  }
   return text.normalize("NFD").replace(COMBINING_MARKS, "").normalize("NFC");
 }
 
 /** Returns the lowercase, accent-free form that all text comparisons use. */
 export function normalizeText(text: string): string {
-  return LOWERCASE_ASCII_WORD.test(text) ? text : cleanLemma(removeAccents(text.toLowerCase()));
+  return cleanLemma(removeAccents(text.toLowerCase()));
 }
 
 /** Returns a key that is equal for "guarda-chuva", "guarda chuva" and "guardachuva". */

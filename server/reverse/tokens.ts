@@ -6,7 +6,6 @@ export type Token = { text: string; key: string; start: number };
 
 /** The lookahead skips the pronoun of "fazê-lo". */
 const WORD = /(?<![\p{L}\d])(?!(?<=-)l[oa]s?(?!\p{L}))[\p{L}\d]+/gu;
-const ASCII_WORD = /^[a-z\d]+$/;
 
 /** The word lists have no accents. */
 const STOPWORDS = new Set(
@@ -40,11 +39,6 @@ const MODIFIERS = new Set(
   `),
 );
 
-function getKey(word: string): string {
-  const lowercaseWord = word.toLowerCase();
-  return ASCII_WORD.test(lowercaseWord) ? lowercaseWord : removeAccents(lowercaseWord);
-}
-
 function isStopword({ key }: Token, previous: Token | undefined): boolean {
   const isNoun = NOUN_HOMOGRAPHS.has(key) && (!previous || NOUN_INTRODUCERS.has(previous.key));
   return STOPWORDS.has(key) && !isNoun;
@@ -54,7 +48,7 @@ function isStopword({ key }: Token, previous: Token | undefined): boolean {
 export function listTokens(text: string): Token[] {
   return Array.from(text.matchAll(WORD), ({ 0: word, index }) => ({
     text: word,
-    key: getKey(word),
+    key: removeAccents(word.toLowerCase()),
     start: index,
   })).filter((token, index, tokens) => !isStopword(token, tokens[index - 1]));
 }
